@@ -1,0 +1,2 @@
+// Package api holds the models and the server interface generated from openapi.yaml.
+package api

@@ -1,0 +1,2 @@
+-- name: NotifyReplicas :exec
+SELECT pg_notify('porchlight_events', @payload::text);

@@ -1,0 +1,67 @@
+// Package store connects to PostgreSQL and runs transactions.
+package store
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"porchlight/internal/clock"
+	"porchlight/internal/db"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Store runs each query on a pooled connection. It carries the clock because queries take the
+// current time as a parameter.
+type Store struct {
+	*db.Queries
+	clock.Clock
+	Pool  *pgxpool.Pool
+	queue *river.Client[pgx.Tx]
+}
+
+// Open connects to the database at databaseURL and verifies that it answers.
+func Open(ctx context.Context, databaseURL string, timeSource clock.Clock) (*Store, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	poolConfig.AfterConnect = scanTimesInUTC
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create the connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	queue, err := river.NewClient(riverpgxv5.New(pool), &river.Config{})
+	if err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("create the job queue client: %w", err)
+	}
+	return &Store{Queries: db.New(pool), Clock: timeSource, Pool: pool, queue: queue}, nil
+}
+
+// Close closes the pool's connections.
+func (s *Store) Close() {
+	s.Pool.Close()
+}
+
+func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}

@@ -1,0 +1,35 @@
+package store
+
+import (
+	"context"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"porchlight/internal/db"
+)
+
+// Tx is a transaction. Its rows, jobs and socket events take effect together or not at all.
+type Tx struct {
+	*db.Queries
+	// Now is the time at which the transaction began.
+	Now         time.Time
+	transaction pgx.Tx
+	queue       *river.Client[pgx.Tx]
+}
+
+// Transact runs work in a transaction, and commits it if work returns nil. Inside work, query
+// through tx only: a query on the Store waits for a second connection and can exhaust the pool.
+func (s *Store) Transact(ctx context.Context, work func(tx *Tx) error) error {
+	return pgx.BeginFunc(ctx, s.Pool, func(transaction pgx.Tx) error {
+		return work(&Tx{Queries: s.WithTx(transaction), Now: s.Now(), transaction: transaction, queue: s.queue})
+	})
+}
+
+// EnqueueJob queues a job that runs at least once after the commit. Job arguments stay readable in
+// the database, so they hold IDs only.
+func (tx *Tx) EnqueueJob(ctx context.Context, args river.JobArgs) error {
+	_, err := tx.queue.InsertTx(ctx, tx.transaction, args, nil)
+	return err
+}

@@ -1,0 +1,196 @@
+openapi: 3.0.3
+info:
+  title: Porchlight API
+  version: 1.0.0
+  description: |
+    Every operation requires an approved member unless its description says otherwise, and every
+    path under `/admin/` requires an admin. A record that the viewer may not see is a 404.
+
+    The server trims each string in a JSON body before validating it, and lengths count Unicode
+    code points. Lists are keyset pages: pass a page's `nextCursor` as `cursor` to get the next.
+security:
+  - sessionToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getLiveness
+      tags: [health]
+      description: Succeeds while the process serves requests. Needs no token.
+      security: []
+      responses:
+        '200':
+          description: The process is alive.
+        default: { $ref: '#/components/responses/Failure' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      tags: [health]
+      description: Succeeds while the database answers. Needs no token.
+      security: []
+      responses:
+        '200':
+          description: The replica can take traffic.
+        default: { $ref: '#/components/responses/Failure' }
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer }
+  parameters:
+    Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 1000 } }
+    Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 50 } }
+    MemberId: { name: memberId, in: path, required: true, schema: { type: string, format: uuid } }
+    ListingId: { name: listingId, in: path, required: true, schema: { type: string, format: uuid } }
+    RequestId: { name: requestId, in: path, required: true, schema: { type: string, format: uuid } }
+    PostId: { name: postId, in: path, required: true, schema: { type: string, format: uuid } }
+  responses:
+    Failure:
+      description: The operation failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorBody' }
+  schemas:
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: Technical English. The app chooses its words by `code`. }
+        fields:
+          type: object
+          description: The reason for each invalid field, by its dotted path.
+          additionalProperties: { type: string }
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_input
+        - unauthenticated
+        - access_not_granted
+        - admin_required
+        - not_found
+        - payload_too_large
+        - rate_limited
+        - service_unavailable
+        - internal_error
+    ClientId:
+      type: string
+      description: Chosen by the client and unique per author. A retry with the same value creates no second record.
+      minLength: 1
+      maxLength: 64
+    EmailAddress:
+      type: string
+      maxLength: 254
+      pattern: '^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$'
+    MemberName: { type: string, minLength: 1, maxLength: 80 }
+    MemberStatus: { type: string, enum: [pending, approved, rejected, suspended] }
+    MemberRole: { type: string, enum: [member, admin] }
+    MemberSummary:
+      type: object
+      description: A member as the viewer may see them. Hidden and empty fields are absent.
+      required: [id, name, deleted]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        deleted: { type: boolean }
+        photoKey: { type: string }
+        organization: { type: string }
+        city: { type: string }
+        country: { type: string }
+    Viewer:
+      type: object
+      description: The caller's own record.
+      required:
+        [
+          id,
+          email,
+          status,
+          role,
+          name,
+          bio,
+          organization,
+          showLocation,
+          showOrganization,
+          directoryVisible,
+          createdAt,
+          community,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        role: { $ref: '#/components/schemas/MemberRole' }
+        name: { type: string }
+        photoKey: { type: string }
+        bio: { type: string }
+        organization: { type: string }
+        place: { $ref: '#/components/schemas/Place' }
+        linkedinUrl: { type: string }
+        showLocation: { type: boolean }
+        showOrganization: { type: boolean }
+        directoryVisible: { type: boolean }
+        applicationReason: { type: string }
+        appliedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+        community: { $ref: '#/components/schemas/Community' }
+    Community:
+      type: object
+      required: [name, rules]
+      properties:
+        name: { type: string }
+        rules: { type: string, description: One rule a line. }
+        contactEmail: { type: string }
+    PlaceId: { type: integer, minimum: 1, maximum: 2147483647 }
+    Place:
+      type: object
+      description: A gazetteer entry.
+      required: [id, label, lat, lng, city, country, countryCode, timeZone]
+      properties:
+        id: { $ref: '#/components/schemas/PlaceId' }
+        label: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        city: { type: string }
+        country: { type: string }
+        countryCode: { type: string }
+        timeZone: { type: string }
+    PlaceType: { type: string, enum: [room, entire_home, couch] }
+    NightRange:
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, format: date }
+        end: { type: string, format: date, description: The last night. }
+    Rating:
+      type: object
+      description: Absent from a record that has no reviews.
+      required: [mean, count]
+      properties:
+        mean: { type: number, format: double, description: Rounded half up to one decimal place. }
+        count: { type: integer }
+    ListingSummary:
+      type: object
+      description: A published listing as cards show it.
+      required: [id, title, photoKey, placeType, capacity, city, country, approxLat, approxLng, host]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        photoKey: { type: string }
+        placeType: { $ref: '#/components/schemas/PlaceType' }
+        capacity: { type: integer }
+        city: { type: string }
+        country: { type: string }
+        approxLat: { type: number, format: double }
+        approxLng: { type: number, format: double }
+        host: { $ref: '#/components/schemas/MemberSummary' }
+        rating: { $ref: '#/components/schemas/Rating' }
+        nextAvailable: { $ref: '#/components/schemas/NightRange' }
+    StayRole: { type: string, enum: [guest, host] }
+    RequestStatus: { type: string, enum: [pending, accepted, declined, cancelled, expired, completed] }
+    Review:
+      type: object
+      required: [id, author, authorRole, rating, text, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        author: { $ref: '#/components/schemas/MemberSummary' }
+        authorRole: { $ref: '#/components/schemas/StayRole' }
+        rating: { type: integer }
+        text: { type: string }
+        createdAt: { type: string, format: date-time }
