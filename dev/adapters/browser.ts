@@ -1,0 +1,18 @@
+import type { Adapters } from '@/platform';
+import { passkeys } from '@/platform/native/passkeys';
+
+import { fakeDisplay } from './fake-display';
+import { fakeSecureStorage } from './fake-secure-storage';
+import { fakeSharing } from './fake-sharing';
+import { FakeDatePicker } from './FakeDatePicker';
+
+/** Stand-ins for the native modules that do not work in a browser. */
+export const adapters: Adapters = {
+  crashReports: { recordError: (error) => console.error('Crash report:', error) },
+  datePicker: { Modal: FakeDatePicker },
+  display: fakeDisplay,
+  passkeys,
+  secureStorage: fakeSecureStorage,
+  settings: { openSettings: async () => console.info('A phone opens the system Settings here.') },
+  sharing: fakeSharing,
+};

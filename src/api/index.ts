@@ -1,0 +1,8 @@
+export { type ApiError, type ApiErrorCode, hasErrorCode, toApiError } from './api-error';
+export { buildApiUrl, buildAuthHeaders } from './client';
+export { useIsOnline } from './connectivity';
+export { getErrorMessage } from './error-messages';
+export { findCachedItem } from './find-cached-item';
+export { buildTagFilter, invalidateTags, queryClient } from './query-client';
+export { type MediaSize, useMediaSource } from './use-media-source';
+export { type Page, usePagedQuery } from './use-paged-query';

@@ -1,0 +1,39 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+type PagedQueryOptions<Data, Failure, Key extends QueryKey, PageParam> = Omit<
+  UseInfiniteQueryOptions<Data, Failure, InfiniteData<Data>, Key, PageParam>,
+  'initialPageParam' | 'getNextPageParam'
+>;
+
+/** Runs generated `…InfiniteOptions` over keyset pages, and adds the flat `items` and `loadMore`. */
+export function usePagedQuery<Data extends Page<unknown>, Failure, Key extends QueryKey, PageParam>(
+  options: PagedQueryOptions<Data, Failure, Key, PageParam>,
+) {
+  // A generated page parameter is either a cursor or an object of request overrides.
+  const query = useInfiniteQuery({
+    ...options,
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (page) => page.nextCursor as PageParam | undefined,
+  });
+  const items = useMemo(
+    (): Data['items'][number][] => query.data?.pages.flatMap((page) => page.items) ?? [],
+    [query.data],
+  );
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return { ...query, items, loadMore };
+}

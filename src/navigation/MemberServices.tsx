@@ -1,0 +1,7 @@
+/**
+ * Runs the hooks that last as long as an approved member's session. It mounts once the navigator is
+ * ready, so they may use `navigationRef`.
+ */
+export function MemberServices() {
+  return null;
+}

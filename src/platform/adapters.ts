@@ -1,0 +1,18 @@
+import type { CrashReportsAdapter } from './crash-reports';
+import type { DatePickerAdapter } from './date-picker';
+import type { DisplayAdapter } from './display';
+import type { PasskeysAdapter } from './passkeys';
+import type { SecureStorageAdapter } from './secure-storage';
+import type { SettingsAdapter } from './settings';
+import type { SharingAdapter } from './sharing';
+
+/** Everything that the app needs from native modules. The entry point supplies the implementations. */
+export interface Adapters {
+  crashReports: CrashReportsAdapter;
+  datePicker: DatePickerAdapter;
+  display: DisplayAdapter;
+  passkeys: PasskeysAdapter;
+  secureStorage: SecureStorageAdapter;
+  settings: SettingsAdapter;
+  sharing: SharingAdapter;
+}

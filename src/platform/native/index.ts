@@ -1,0 +1,18 @@
+import type { Adapters } from '../adapters';
+import { createCrashReports } from './crash-reports';
+import { datePicker } from './date-picker';
+import { display } from './display';
+import { passkeys } from './passkeys';
+import { secureStorage } from './secure-storage';
+import { settings } from './settings';
+import { sharing } from './sharing';
+
+export const nativeAdapters: Adapters = {
+  crashReports: createCrashReports(),
+  datePicker,
+  display,
+  passkeys,
+  secureStorage,
+  settings,
+  sharing,
+};

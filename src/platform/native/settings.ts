@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+import type { SettingsAdapter } from '../settings';
+
+export const settings: SettingsAdapter = { openSettings };

@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export function ExploreScreen() {
+  return <Text role="heading">Explore</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export function FellowsScreen() {
+  return <Text role="heading">Fellows</Text>;
+}

@@ -1,0 +1,16 @@
+import type { Adapters } from '@/platform';
+
+import { createFakeSecureStorage } from './fake-secure-storage';
+
+/** Inert adapters whose calls a test can inspect. */
+export function createFakeAdapters(): Adapters {
+  return {
+    crashReports: { recordError: jest.fn() },
+    datePicker: { Modal: () => null },
+    display: { useFontScale: () => 1 },
+    passkeys: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
+    secureStorage: createFakeSecureStorage(),
+    settings: { openSettings: jest.fn() },
+    sharing: { shareDownload: jest.fn(), deleteDownloads: jest.fn() },
+  };
+}
