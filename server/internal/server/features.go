@@ -73,7 +73,7 @@ func newFeatures(options Options) (*features, error) {
 		memberHandler:       &member.Handler{Store: database},
 		moderationHandler:   &moderation.Handler{Store: database},
 		notificationHandler: &notification.Handler{Store: database, Mailer: options.Mailer},
-		placeHandler:        &place.Handler{Store: database},
+		placeHandler:        &place.Handler{},
 		postHandler:         &post.Handler{Store: database},
 		reviewHandler:       &review.Handler{Store: database},
 		stayHandler:         &stay.Handler{Store: database},
