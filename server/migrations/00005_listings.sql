@@ -67,3 +67,42 @@ CREATE TABLE availability_ranges (
 );
 
 CREATE INDEX availability_ranges_listing_idx ON availability_ranges (listing_id);
+
+-- Availability is defined here once, for search, "next available", the calendar and request
+-- validation. PostgreSQL inlines these functions, so they cost what their expressions do.
+
+-- Today in the listing's time zone, plus the host's notice.
+CREATE FUNCTION earliest_check_in(listing listings, now timestamptz) RETURNS date
+LANGUAGE sql STABLE AS $$
+    SELECT (now AT TIME ZONE listing.time_zone)::date + listing.min_notice_days
+$$;
+
+-- The nights that a new request may cover.
+CREATE FUNCTION requestable_nights(listing listings, now timestamptz) RETURNS datemultirange
+LANGUAGE sql STABLE AS $$
+    SELECT CASE
+        WHEN listing.status = 'published' AND listing.accepting_guests
+        THEN listing.available_nights * datemultirange(daterange(earliest_check_in(listing, now), NULL))
+        ELSE '{}'
+    END
+$$;
+
+-- The name of the first rule that a stay fails, or NULL if it passes all of them. A NULL argument
+-- skips the rules that read it. held_nights count as available: they belong to the stay itself.
+-- The caller ensures that check_in is before check_out.
+CREATE FUNCTION first_failed_stay_rule(
+    listing listings, check_in date, check_out date, guests integer, now timestamptz,
+    held_nights datemultirange DEFAULT NULL
+) RETURNS text
+LANGUAGE sql STABLE AS $$
+    SELECT CASE
+        WHEN listing.status <> 'published' THEN 'published'
+        WHEN NOT listing.accepting_guests THEN 'accepting_guests'
+        WHEN guests > listing.capacity THEN 'capacity'
+        WHEN check_in IS NULL OR check_out IS NULL THEN NULL
+        WHEN check_out - check_in > listing.max_nights THEN 'max_nights'
+        WHEN check_in < earliest_check_in(listing, now) THEN 'notice'
+        WHEN NOT coalesce(listing.available_nights + held_nights, listing.available_nights)
+            @> daterange(check_in, check_out) THEN 'available_nights'
+    END
+$$;

@@ -8,4 +8,5 @@ import (
 // Handler implements the operations tagged media.
 type Handler struct {
 	Store *store.Store
+	Blobs *BlobStore
 }

@@ -1,6 +1,8 @@
 package server
 
 import (
+	"context"
+
 	"porchlight/internal/account"
 	"porchlight/internal/admission"
 	"porchlight/internal/auth"
@@ -61,6 +63,10 @@ type features struct {
 func newFeatures(options Options) (*features, error) {
 	database := options.Store
 	secret := auth.Secret(options.Config.AuthSecret)
+	blobs, err := media.OpenBlobStore(context.Background(), options.Config.BlobStoreURL)
+	if err != nil {
+		return nil, err
+	}
 	return &features{
 		accountHandler:      &account.Handler{Store: database, Secret: secret},
 		admissionHandler:    &admission.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
@@ -69,7 +75,7 @@ func newFeatures(options Options) (*features, error) {
 		exploreHandler:      &explore.Handler{Store: database},
 		healthHandler:       &healthHandler{store: database},
 		listingHandler:      &listing.Handler{Store: database},
-		mediaHandler:        &media.Handler{Store: database},
+		mediaHandler:        &media.Handler{Store: database, Blobs: blobs},
 		memberHandler:       &member.Handler{Store: database},
 		moderationHandler:   &moderation.Handler{Store: database},
 		notificationHandler: &notification.Handler{Store: database, Mailer: options.Mailer},

@@ -1,3 +1,8 @@
 import type { ErrorMessages } from './types';
 
-export const listingsMessages = {} satisfies ErrorMessages;
+export const listingsMessages = {
+  blob_store_unavailable: 'Photos can’t be stored right now. Try again in a few minutes.',
+  image_too_large: 'That photo is too large. Choose a smaller one.',
+  photo_not_attachable: 'One of the photos has expired. Remove it and add it again.',
+  unsupported_image_format: 'That photo couldn’t be read. Choose a JPEG, PNG or HEIC photo.',
+} satisfies ErrorMessages;

@@ -1,0 +1,42 @@
+package listing
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/samber/lo"
+
+	"porchlight/internal/api"
+	"porchlight/internal/calendar"
+	"porchlight/internal/store"
+)
+
+// The rules that the SQL function first_failed_stay_rule names, in the order in which it checks them.
+const (
+	RulePublished       = "published"
+	RuleAcceptingGuests = "accepting_guests"
+	RuleCapacity        = "capacity"
+	RuleMaxNights       = "max_nights"
+	RuleNotice          = "notice"
+	RuleAvailableNights = "available_nights"
+)
+
+// RefreshAvailability stores the listing's available nights: its open ranges, minus its blocked
+// ranges, minus its accepted and completed stays. Call it with the listing locked, after changing
+// any of the three.
+func RefreshAvailability(ctx context.Context, tx *store.Tx, listingID uuid.UUID) error {
+	return tx.RefreshAvailableNights(ctx, listingID)
+}
+
+// BuildNightRanges converts a result of the SQL function requestable_nights. The ranges are in
+// chronological order and never adjacent.
+func BuildNightRanges(nights pgtype.Multirange[pgtype.Range[pgtype.Date]]) []api.NightRange {
+	return lo.Map(nights, func(halfOpen pgtype.Range[pgtype.Date], _ int) api.NightRange {
+		return api.NightRange{
+			Start: calendar.Date(halfOpen.Lower.Time.Format(time.DateOnly)),
+			End:   calendar.Date(halfOpen.Upper.Time.AddDate(0, 0, -1).Format(time.DateOnly)),
+		}
+	})
+}

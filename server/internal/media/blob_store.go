@@ -1,0 +1,85 @@
+package media
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"net/url"
+	"time"
+
+	"gocloud.dev/blob"
+	"gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/s3blob" // Registers the s3 scheme.
+	"gocloud.dev/gcerrors"
+
+	"porchlight/internal/api"
+	"porchlight/internal/apperror"
+)
+
+const blobWriteTimeout = 30 * time.Second
+
+var errBlobStoreUnavailable = apperror.New(http.StatusServiceUnavailable, api.ErrorCodeBlobStoreUnavailable, "blob store is unavailable or full")
+
+// BlobStore holds the JPEG bytes of each photo's variants.
+type BlobStore struct {
+	bucket *blob.Bucket
+}
+
+// OpenBlobStore opens the directory of a file URL or the bucket of an s3 URL.
+func OpenBlobStore(ctx context.Context, blobStoreURL string) (*BlobStore, error) {
+	location, err := url.Parse(blobStoreURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse BLOB_STORE_URL: %w", err)
+	}
+	if location.Scheme == fileblob.Scheme {
+		options := location.Query()
+		// A temporary file elsewhere cannot be renamed into a directory on another filesystem.
+		options.Set("no_tmp_dir", "true")
+		options.Set("metadata", "skip")
+		location.RawQuery = options.Encode()
+	}
+	bucket, err := blob.OpenBucket(ctx, location.String())
+	if err != nil {
+		return nil, fmt.Errorf("open BLOB_STORE_URL: %w", err)
+	}
+	return &BlobStore{bucket: bucket}, nil
+}
+
+// OpenPhoto returns a reader of one variant, which the caller closes. It checks no visibility rule.
+// A missing photo is apperror.ErrNotFound.
+func (s *BlobStore) OpenPhoto(ctx context.Context, key string, size api.MediaSize) (*blob.Reader, error) {
+	reader, err := s.bucket.NewReader(ctx, buildBlobName(key, size), nil)
+	if gcerrors.Code(err) == gcerrors.NotFound {
+		return nil, apperror.ErrNotFound
+	}
+	if err != nil {
+		return nil, fmt.Errorf("%w: %w", errBlobStoreUnavailable, err)
+	}
+	return reader, nil
+}
+
+func (s *BlobStore) writePhoto(ctx context.Context, key string, photo encodedPhoto) error {
+	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
+	defer cancel()
+	for size, content := range photo {
+		err := s.bucket.WriteAll(ctx, buildBlobName(key, size), content, &blob.WriterOptions{ContentType: "image/jpeg"})
+		if err != nil {
+			return fmt.Errorf("%w: %w", errBlobStoreUnavailable, err)
+		}
+	}
+	return nil
+}
+
+func (s *BlobStore) deletePhoto(ctx context.Context, key string) error {
+	for _, variant := range variants {
+		err := s.bucket.Delete(ctx, buildBlobName(key, variant.size))
+		if err != nil && gcerrors.Code(err) != gcerrors.NotFound {
+			return err
+		}
+	}
+	return nil
+}
+
+func buildBlobName(key string, size api.MediaSize) string {
+	return fmt.Sprintf("%s/%s.jpg", size, key)
+}

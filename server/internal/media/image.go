@@ -1,0 +1,114 @@
+package media
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"image"
+	"image/color"
+	"net/http"
+
+	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta/pngmeta"
+	"golang.org/x/sync/semaphore"
+
+	"porchlight/internal/api"
+	"porchlight/internal/apperror"
+)
+
+const maxPixelCount = 25_000_000
+
+// variant is one stored size of a photo.
+type variant struct {
+	size        api.MediaSize
+	longEdge    int
+	targetBytes int
+}
+
+// variants is ordered from the largest, because each is scaled from the one before it. Three cards,
+// each with a medium photo and a small avatar, stay under 300 KB.
+var variants = []variant{
+	{size: api.MediaSizeLarge, longEdge: 2048, targetBytes: 1_000_000},
+	{size: api.MediaSizeMedium, longEdge: 960, targetBytes: 85_000},
+	{size: api.MediaSizeSmall, longEdge: 320, targetBytes: 14_000},
+}
+
+var jpegQualities = []int{82, 72, 62, 52, 42}
+
+// encodedPhoto holds the JPEG bytes of every variant.
+type encodedPhoto map[api.MediaSize][]byte
+
+// decodeSemaphore bounds the pixels being decoded at once, and with them the memory of the process.
+var decodeSemaphore = semaphore.NewWeighted(maxPixelCount)
+
+var errUnsupportedFormat = apperror.New(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedImageFormat, "file must be a complete, still JPEG or PNG image")
+
+// transcodePhoto returns the variants of an uploaded file: upright, opaque, in sRGB and without metadata.
+func transcodePhoto(ctx context.Context, file []byte) (encodedPhoto, error) {
+	pixelCount, err := validateImageHeader(file)
+	if err != nil {
+		return nil, err
+	}
+	if err := decodeSemaphore.Acquire(ctx, pixelCount); err != nil {
+		return nil, err
+	}
+	defer decodeSemaphore.Release(pixelCount)
+
+	decoded, err := imaging.Decode(bytes.NewReader(file), imaging.Backends(imaging.GO_IMAGE), imaging.Background(color.White))
+	if err != nil {
+		return nil, errUnsupportedFormat
+	}
+	photo := encodedPhoto{}
+	for _, variant := range variants {
+		decoded = imaging.Fit(decoded, variant.longEdge, variant.longEdge, imaging.CatmullRom)
+		if photo[variant.size], err = encodeJPEG(decoded, variant.targetBytes); err != nil {
+			return nil, err
+		}
+	}
+	return photo, nil
+}
+
+// validateImageHeader returns the pixel count of a supported image, without decoding its pixels.
+func validateImageHeader(file []byte) (int64, error) {
+	if !isSupportedFormat(file) {
+		return 0, errUnsupportedFormat
+	}
+	header, _, err := image.DecodeConfig(bytes.NewReader(file))
+	pixelCount := int64(header.Width) * int64(header.Height)
+	if err != nil || pixelCount == 0 {
+		return 0, errUnsupportedFormat
+	}
+	if pixelCount > maxPixelCount {
+		message := fmt.Sprintf("image of %dx%d pixels exceeds %d pixels", header.Width, header.Height, maxPixelCount)
+		return 0, apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeImageTooLarge, message)
+	}
+	return pixelCount, nil
+}
+
+func isSupportedFormat(file []byte) bool {
+	switch http.DetectContentType(file) {
+	case "image/jpeg":
+		return true
+	case "image/png":
+		// The decoder reads every frame of an animation, which maxPixelCount does not bound.
+		metadata, err := pngmeta.ExtractMetadata(bytes.NewReader(file))
+		return err == nil && !metadata.HasFrames
+	default:
+		return false
+	}
+}
+
+// encodeJPEG uses the highest of jpegQualities that fits targetBytes, or else the lowest.
+func encodeJPEG(source image.Image, targetBytes int) ([]byte, error) {
+	var encoded bytes.Buffer
+	for _, quality := range jpegQualities {
+		encoded.Reset()
+		if err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(quality)); err != nil {
+			return nil, err
+		}
+		if encoded.Len() <= targetBytes {
+			break
+		}
+	}
+	return encoded.Bytes(), nil
+}
