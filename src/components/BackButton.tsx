@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton, type IconButtonProps } from './IconButton';
+
+const appearances = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+type BackButtonProps = Pick<IconButtonProps, 'variant' | 'style'> & {
+  kind?: keyof typeof appearances;
+  /** Defaults to leaving the screen. */
+  onPress?: () => void;
+};
+
+export function BackButton({ kind = 'back', onPress, ...buttonProps }: BackButtonProps) {
+  const navigation = useNavigation();
+  return (
+    <IconButton {...appearances[kind]} onPress={onPress ?? (() => navigation.goBack())} {...buttonProps} />
+  );
+}

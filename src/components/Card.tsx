@@ -1,0 +1,45 @@
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles, useTheme, type Theme } from '@/theme';
+
+import { AppPressable } from './AppPressable';
+
+type CardProps = ViewProps & {
+  /** `selected` also marks unread rows, `highlight` is a hero card, and `muted` a quotation. */
+  variant?: 'surface' | 'selected' | 'highlight' | 'muted';
+  padding?: keyof Theme['spacing'] | 'none';
+  /** Makes the whole card one control, so it must not contain another. */
+  onPress?: () => void;
+};
+
+export function Card({ variant = 'surface', padding, onPress, style, ...viewProps }: CardProps) {
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const cardStyle = [
+    styles.card,
+    styles[variant],
+    padding && { padding: padding === 'none' ? 0 : spacing[padding] },
+    style,
+  ];
+  return onPress ? (
+    <AppPressable onPress={onPress} style={cardStyle} {...viewProps} />
+  ) : (
+    <View style={cardStyle} {...viewProps} />
+  );
+}
+
+const useStyles = createStyles(({ colors, isHighContrast, radii }) => {
+  const subtleBorderColor = isHighContrast ? colors.border : 'transparent';
+  return {
+    card: { padding: 14, borderWidth: 1, borderRadius: radii.card },
+    surface: { backgroundColor: colors.surface, borderColor: colors.border },
+    selected: { backgroundColor: colors.selectedBackground, borderColor: colors.primary },
+    highlight: { backgroundColor: colors.selectedBackground, borderColor: subtleBorderColor },
+    muted: {
+      backgroundColor: colors.surfaceMuted,
+      borderColor: subtleBorderColor,
+      borderRadius: radii.photo,
+      padding: 11,
+    },
+  };
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, useTheme } from '@/theme';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+
+type MenuRowProps = {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  badgeCount?: number;
+  destructive?: boolean;
+  /** Replaces the chevron; `null` removes it. It may be a control only when the row has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export function MenuRow({
+  label,
+  description,
+  icon,
+  badgeCount = 0,
+  destructive = false,
+  trailing,
+  onPress,
+}: MenuRowProps) {
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && !isLargeText && <IconTile icon={icon} tone={destructive ? 'error' : 'info'} />}
+      <Column fill>
+        <AppText variant="row" color={destructive ? 'errorText' : 'text'}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="secondary" color="textMuted">
+            {description}
+          </AppText>
+        ) : null}
+      </Column>
+      <CountBadge count={badgeCount} />
+      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  const accessibleLabel = [label, description, badgeCount > 0 && `${badgeCount} new`]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <AppPressable aria-label={accessibleLabel} onPress={onPress} style={styles.row}>
+      {content}
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: {
+    minHeight: 57,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme';
+
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { SheetPanel } from './SheetPanel';
+
+type SheetProps = {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Actions that stay below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen, and leaves padding and scrolling to the children. Use it for a list. */
+  fullHeight?: boolean;
+  children: ReactNode;
+};
+
+/** A bottom sheet. Its children are mounted only while it is visible. */
+export function Sheet({ visible, title, onClose, footer, fullHeight = false, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <SheetPanel fullHeight={fullHeight} onClose={onClose}>
+          <Row gap="md" style={styles.header}>
+            <AppText role="heading" variant="section" maxScale={1.4} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {fullHeight ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SheetPanel>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  header: { padding: spacing.gutter, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+}));

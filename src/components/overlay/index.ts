@@ -1,0 +1,2 @@
+export { confirmAction, showActionSheet, showToast, type SheetAction } from './overlay-store';
+export { Sheet } from './Sheet';

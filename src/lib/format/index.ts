@@ -1,0 +1,4 @@
+export * from './dates';
+export { getFirstWeekday, resetLocaleCache } from './locale';
+export * from './text';
+export * from './times';
