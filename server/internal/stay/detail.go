@@ -1,0 +1,123 @@
+package stay
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight/internal/access"
+	"porchlight/internal/api"
+	"porchlight/internal/apperror"
+	"porchlight/internal/db"
+	"porchlight/internal/listing"
+)
+
+func (h *Handler) GetStayRequest(ctx context.Context, call api.GetStayRequestRequestObject) (api.GetStayRequestResponseObject, error) {
+	detail, err := h.getDetail(ctx, call.RequestID)
+	return api.GetStayRequest200JSONResponse(detail), err
+}
+
+func (h *Handler) getDetail(ctx context.Context, requestID uuid.UUID) (api.StayRequest, error) {
+	viewerID, now := access.GetViewer(ctx).ID, h.Store.Now()
+	rows, err := h.Store.ListStaySummaries(ctx, db.ListStaySummariesParams{
+		ViewerID: viewerID, RequestIds: []uuid.UUID{requestID}, Now: now, AfterSection: sectionBeforeFirst, RowLimit: 1,
+	})
+	if err != nil {
+		return api.StayRequest{}, err
+	}
+	if len(rows) == 0 {
+		return api.StayRequest{}, apperror.ErrNotFound
+	}
+	events, err := h.Store.ListStayEvents(ctx, requestID)
+	if err != nil {
+		return api.StayRequest{}, err
+	}
+
+	row := rows[0]
+	detail := buildDetail(row, events, viewerID, now)
+	switch {
+	case row.StayRequest.Status == db.RequestStatusAccepted && row.StayRequest.ListingID != nil:
+		detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, *row.StayRequest.ListingID)
+	case row.HasReviewed:
+		detail.OwnReview, err = h.getOwnReview(ctx, requestID, detail.Role)
+	}
+	return detail, err
+}
+
+// getOwnReview returns nil if an admin has removed the review.
+func (h *Handler) getOwnReview(ctx context.Context, requestID uuid.UUID, role api.StayRole) (*api.Review, error) {
+	viewerID := access.GetViewer(ctx).ID
+	rows, err := h.Store.ListOwnStayReviews(ctx, db.ListOwnStayReviewsParams{RequestID: requestID, ViewerID: viewerID})
+	if len(rows) == 0 {
+		return nil, err
+	}
+	review := rows[0].Review
+	return &api.Review{
+		ID:         review.ID,
+		Author:     access.BuildMemberSummary(viewerID, rows[0].MemberSummary),
+		AuthorRole: role,
+		Rating:     review.Rating,
+		Text:       review.Text,
+		CreatedAt:  review.CreatedAt,
+	}, nil
+}
+
+func buildDetail(row db.ListStaySummariesRow, events []db.StayEvent, viewerID uuid.UUID, now time.Time) api.StayRequest {
+	request, summary := row.StayRequest, buildSummary(row, viewerID, now)
+	detail := api.StayRequest{
+		ID:          summary.ID,
+		Status:      summary.Status,
+		Role:        summary.Role,
+		OtherMember: summary.OtherMember,
+		Listing:     summary.Listing,
+		City:        summary.City,
+		CheckIn:     summary.CheckIn,
+		CheckOut:    summary.CheckOut,
+		Guests:      summary.Guests,
+		InProgress:  summary.InProgress,
+		HasConflict: summary.HasConflict,
+		Task:        summary.Task,
+		CreatedAt:   summary.CreatedAt,
+
+		GuestID:   request.GuestID,
+		HostID:    request.HostID,
+		Message:   request.Message,
+		TimeZone:  request.TimeZone,
+		DecidedAt: request.DecidedAt,
+		Actions:   listActions(request, viewerID, now),
+		Timeline:  buildTimeline(request, events),
+	}
+	if summary.HasConflict {
+		detail.Actions = lo.Without(detail.Actions, api.StayActionAccept)
+	}
+	if lo.FromPtr(summary.Task) == api.StayTaskReview {
+		detail.Actions = append(detail.Actions, api.StayActionReview)
+	}
+	if isUpcoming(request, now) {
+		detail.ProposedDates = buildDates(request.ProposedCheckIn, request.ProposedCheckOut)
+	}
+	if summary.Status == api.RequestStatusPending {
+		detail.ExpiresAt = &request.ExpiresAt
+	}
+	if summary.Status == api.RequestStatusCompleted {
+		detail.LastReviewDate = new(getLastReviewDate(request))
+	}
+	return detail
+}
+
+func buildTimeline(request db.StayRequest, events []db.StayEvent) []api.StayEvent {
+	return lo.Map(events, func(row db.StayEvent, _ int) api.StayEvent {
+		item := api.StayEvent{
+			Type:      api.StayEventType(row.Type),
+			Note:      lo.EmptyableToPtr(row.Note),
+			Dates:     buildDates(row.CheckIn, row.CheckOut),
+			CreatedAt: row.CreatedAt,
+		}
+		if row.ActorID != nil {
+			item.Actor = new(getRole(request, *row.ActorID))
+		}
+		return item
+	})
+}
