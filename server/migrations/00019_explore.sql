@@ -7,3 +7,15 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
        AND sin(radians(lat)) * sin(radians(center_lat))
          + cos(radians(lat)) * cos(radians(center_lat)) * cos(radians(lng - center_lng)) >= cos(25 / 6371.0)
 $$;
+
+-- The listings that the list and the map search. A NULL filter matches every listing.
+CREATE FUNCTION searchable_listings(viewer_id uuid, check_in date, check_out date, guests integer, now timestamptz)
+RETURNS SETOF listings
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM published_listings(viewer_id) AS listing
+    WHERE first_failed_stay_rule(listing, check_in, check_out, guests, now) IS NULL
+$$;
+
+CREATE INDEX listings_newest_idx ON listings (created_at, id, approx_lat) WHERE status = 'published';
+CREATE INDEX listings_approx_point_idx ON listings (approx_lat, approx_lng) WHERE status = 'published';
+CREATE INDEX members_city_point_idx ON members (city_lat, city_lng) WHERE status = 'approved';

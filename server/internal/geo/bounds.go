@@ -37,3 +37,13 @@ func EnclosePoints(points []Point) Bounds {
 	}
 	return bounds
 }
+
+// SplitAtAntimeridian returns one or two boxes that cover b and do not cross the antimeridian.
+func (b Bounds) SplitAtAntimeridian() []Bounds {
+	if b.West <= b.East {
+		return []Bounds{b}
+	}
+	western, eastern := b, b
+	western.East, eastern.West = 180, -180
+	return []Bounds{western, eastern}
+}

@@ -1,0 +1,88 @@
+-- name: SearchListings :many
+SELECT listing.id, listing.created_at
+FROM searchable_listings(
+    @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
+) AS listing
+WHERE (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
+ORDER BY listing.created_at DESC, listing.id DESC
+LIMIT @row_limit::integer;
+
+-- A statement of its own, because an optional centre would keep a cached plan from using an index.
+-- name: SearchNearbyListings :many
+SELECT listing.id, listing.created_at
+FROM searchable_listings(
+    @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
+) AS listing
+WHERE is_nearby(listing.approx_lat, listing.approx_lng, @center_lat::float8, @center_lng::float8)
+  AND (NOT @at_center_only::boolean OR (listing.approx_lat, listing.approx_lng) = (@center_lat::float8, @center_lng::float8))
+  AND (NOT @excludes_own::boolean OR listing.host_id <> @viewer_id::uuid)
+  AND (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
+ORDER BY listing.created_at DESC, listing.id DESC
+LIMIT @row_limit::integer;
+
+-- name: ListPublishedListingIDsByHost :many
+SELECT listing.id
+FROM published_listings(@viewer_id::uuid) AS listing
+WHERE listing.host_id = @host_id::uuid
+ORDER BY listing.created_at DESC, listing.id DESC;
+
+-- name: ListListingSummaries :many
+SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key, listing.place_type, listing.capacity,
+    listing.city, listing.country, listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
+    listing.rating_sum, listing.review_count,
+    requestable_nights(listing, @now::timestamptz) AS requestable_nights,
+    sqlc.embed(member_summaries)
+FROM published_listings(@viewer_id::uuid) AS listing
+JOIN member_summaries ON member_summaries.id = listing.host_id
+WHERE listing.id = ANY(@listing_ids::uuid[])
+ORDER BY listing.created_at DESC, listing.id DESC;
+
+-- name: ClusterListings :many
+SELECT count(*)::integer AS listing_count,
+    (array_agg(listing.id))[1]::uuid AS first_listing_id,
+    min(listing.approx_lat)::float8 AS south, min(listing.approx_lng)::float8 AS west,
+    max(listing.approx_lat)::float8 AS north, max(listing.approx_lng)::float8 AS east
+FROM searchable_listings(
+    @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
+) AS listing
+WHERE listing.approx_lat BETWEEN @south::float8 AND @north::float8
+  AND listing.approx_lng BETWEEN @west::float8 AND @east::float8
+  AND is_nearby(listing.approx_lat, listing.approx_lng, sqlc.narg(center_lat)::float8, sqlc.narg(center_lng)::float8) IS NOT FALSE
+GROUP BY floor(listing.approx_lat / @cell_height::float8), floor(listing.approx_lng / @cell_width::float8);
+
+-- name: CountNearbyMembers :one
+SELECT count(*)::integer
+FROM visible_members(@viewer_id::uuid) AS member
+WHERE member.id <> @viewer_id::uuid AND member.directory_visible AND member.show_location
+  AND is_nearby(member.city_lat, member.city_lng, @center_lat::float8, @center_lng::float8);
+
+-- name: GetListingDetail :one
+SELECT listing.id, listing.status, listing.title, listing.description, listing.rules, listing.photo_keys,
+    listing.place_type, listing.capacity, listing.city, listing.country,
+    listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
+    listing.rating_sum, listing.review_count, listing.accepting_guests, listing.max_nights,
+    requestable_nights(listing, @now::timestamptz) AS requestable_nights,
+    earliest_check_in(listing, @now::timestamptz) AS earliest_check_in,
+    hosting_preferences.note AS host_note,
+    (SELECT count(*) FROM stay_requests AS hosted
+     WHERE hosted.host_id = listing.host_id AND hosted.status = 'completed')::integer AS stays_hosted,
+    open_request.id AS request_id, open_request.status AS request_status,
+    open_request.check_in AS request_check_in, open_request.check_out AS request_check_out,
+    sqlc.embed(member_summaries)
+FROM visible_listings(@viewer_id::uuid) AS listing
+JOIN member_summaries ON member_summaries.id = listing.host_id
+JOIN hosting_preferences ON hosting_preferences.member_id = listing.host_id
+LEFT JOIN stay_requests AS open_request
+    ON open_request.listing_id = listing.id AND open_request.guest_id = @viewer_id::uuid
+    AND (open_request.status = 'accepted' OR open_request.status = 'pending' AND open_request.expires_at > @now::timestamptz)
+WHERE listing.id = @listing_id::uuid AND listing.status IN ('published', 'paused')
+ORDER BY open_request.check_in
+LIMIT 1;
+
+-- name: ListNewestListingReviews :many
+SELECT reviews.id, reviews.rating, reviews.text, reviews.created_at, sqlc.embed(member_summaries)
+FROM reviews
+JOIN member_summaries ON member_summaries.id = reviews.author_id
+WHERE reviews.listing_id = @listing_id::uuid AND reviews.removed_at IS NULL
+ORDER BY reviews.created_at DESC, reviews.id DESC
+LIMIT 3;

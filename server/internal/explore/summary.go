@@ -1,0 +1,56 @@
+package explore
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight/internal/access"
+	"porchlight/internal/api"
+	"porchlight/internal/db"
+	"porchlight/internal/listing"
+)
+
+// ListHostListings returns the host's published listings that the viewer may see, newest first.
+func ListHostListings(ctx context.Context, queries *db.Queries, viewerID, hostID uuid.UUID, now time.Time) ([]api.ListingSummary, error) {
+	listingIDs, err := queries.ListPublishedListingIDsByHost(ctx, db.ListPublishedListingIDsByHostParams{ViewerID: viewerID, HostID: hostID})
+	if err != nil {
+		return nil, err
+	}
+	return ListSummaries(ctx, queries, viewerID, listingIDs, now)
+}
+
+// ListSummaries returns those of listingIDs that are published and that the viewer may see, newest first.
+func ListSummaries(
+	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, listingIDs []uuid.UUID, now time.Time,
+) ([]api.ListingSummary, error) {
+	if len(listingIDs) == 0 {
+		return []api.ListingSummary{}, nil
+	}
+	rows, err := queries.ListListingSummaries(ctx, db.ListListingSummariesParams{ViewerID: viewerID, ListingIds: listingIDs, Now: now})
+	return lo.Map(rows, func(row db.ListListingSummariesRow, _ int) api.ListingSummary {
+		return api.ListingSummary{
+			ID:            row.ID,
+			Title:         row.Title,
+			PhotoKey:      row.CoverPhotoKey,
+			PlaceType:     api.PlaceType(row.PlaceType),
+			Capacity:      row.Capacity,
+			City:          row.City,
+			Country:       row.Country,
+			ApproxLat:     row.ApproxLat,
+			ApproxLng:     row.ApproxLng,
+			Host:          access.BuildMemberSummary(viewerID, row.MemberSummary),
+			Rating:        listing.BuildRating(row.RatingSum, row.ReviewCount),
+			NextAvailable: findNextAvailable(listing.BuildNightRanges(row.RequestableNights)),
+		}
+	}), err
+}
+
+func findNextAvailable(availableNights []api.NightRange) *api.NightRange {
+	if len(availableNights) == 0 {
+		return nil
+	}
+	return &availableNights[0]
+}
