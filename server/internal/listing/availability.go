@@ -2,6 +2,8 @@ package listing
 
 import (
 	"context"
+	"encoding/json"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,7 +11,9 @@ import (
 	"github.com/samber/lo"
 
 	"porchlight/internal/api"
+	"porchlight/internal/apperror"
 	"porchlight/internal/calendar"
+	"porchlight/internal/db"
 	"porchlight/internal/store"
 )
 
@@ -39,4 +43,30 @@ func BuildNightRanges(nights pgtype.Multirange[pgtype.Range[pgtype.Date]]) []api
 			End:   calendar.Date(halfOpen.Upper.Time.AddDate(0, 0, -1).Format(time.DateOnly)),
 		}
 	})
+}
+
+func replaceAvailability(ctx context.Context, tx *store.Tx, listingID uuid.UUID, ranges []api.AvailabilityRange) error {
+	for index, nights := range ranges {
+		if nights.End < nights.Start {
+			return apperror.NewInvalidField(fmt.Sprintf("availability.%d.end", index), "must not be before start")
+		}
+	}
+	encodedRanges, err := json.Marshal(ranges)
+	if err != nil {
+		return err
+	}
+	if err := tx.DeleteAvailabilityRanges(ctx, listingID); err != nil {
+		return err
+	}
+	if err := tx.CreateAvailabilityRanges(ctx, db.CreateAvailabilityRangesParams{ListingID: listingID, Ranges: encodedRanges}); err != nil {
+		return err
+	}
+	return RefreshAvailability(ctx, tx, listingID)
+}
+
+func listAvailability(ctx context.Context, queries *db.Queries, listingID uuid.UUID) ([]api.AvailabilityRange, error) {
+	rows, err := queries.ListAvailabilityRanges(ctx, listingID)
+	return lo.Map(rows, func(row db.ListAvailabilityRangesRow, _ int) api.AvailabilityRange {
+		return api.AvailabilityRange{Kind: api.AvailabilityKind(row.Kind), Start: row.StartDate, End: row.EndDate}
+	}), err
 }

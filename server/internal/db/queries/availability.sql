@@ -22,3 +22,16 @@ SELECT
     max_nights
 FROM listings
 WHERE listings.id = @listing_id;
+
+-- name: ListAvailabilityRanges :many
+SELECT kind, start_date, end_date FROM availability_ranges
+WHERE listing_id = @listing_id
+ORDER BY start_date, kind, end_date;
+
+-- name: DeleteAvailabilityRanges :exec
+DELETE FROM availability_ranges WHERE listing_id = @listing_id;
+
+-- name: CreateAvailabilityRanges :exec
+INSERT INTO availability_ranges (listing_id, kind, start_date, end_date)
+SELECT @listing_id, (item ->> 'kind')::availability_kind, (item ->> 'start')::date, (item ->> 'end')::date
+FROM jsonb_array_elements(@ranges::jsonb) AS item;

@@ -1,0 +1,119 @@
+package listing
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight/internal/access"
+	"porchlight/internal/api"
+	"porchlight/internal/db"
+	"porchlight/internal/media"
+	"porchlight/internal/notification"
+	"porchlight/internal/realtime"
+	"porchlight/internal/store"
+)
+
+func (h *Handler) CreateListing(ctx context.Context, request api.CreateListingRequestObject) (api.CreateListingResponseObject, error) {
+	hostID := access.GetViewer(ctx).ID
+	clientID := lo.FromPtrOr(request.Body.ClientID, uuid.NewString())
+
+	var saved api.OwnListing
+	err := h.Store.Transact(ctx, func(tx *store.Tx) error {
+		if _, err := access.LockViewer(ctx, tx); err != nil {
+			return err
+		}
+		if err := tx.CreateDefaultHostingPreferences(ctx, hostID); err != nil {
+			return err
+		}
+		current, err := tx.FindOrCreateListing(ctx, db.FindOrCreateListingParams{HostID: hostID, ClientID: clientID, Now: tx.Now})
+		if err != nil {
+			return err
+		}
+		saved, err = saveListing(ctx, tx, current, *request.Body)
+		return err
+	})
+	return api.CreateListing201JSONResponse(saved), err
+}
+
+func (h *Handler) UpdateListing(ctx context.Context, request api.UpdateListingRequestObject) (api.UpdateListingResponseObject, error) {
+	var saved api.OwnListing
+	err := h.changeOwnListing(ctx, request.ListingID, func(tx *store.Tx, current db.Listing) (err error) {
+		saved, err = saveListing(ctx, tx, current, *request.Body)
+		return err
+	})
+	return api.UpdateListing200JSONResponse(saved), err
+}
+
+// saveListing replaces the fields, photos and availability of a locked listing.
+func saveListing(ctx context.Context, tx *store.Tx, current db.Listing, input api.ListingInput) (api.OwnListing, error) {
+	updated, err := updateFields(ctx, tx, current, input)
+	if err != nil {
+		return api.OwnListing{}, err
+	}
+	if err := media.SetAttachments(ctx, tx, updated.HostID, db.MediaParentTypeListing, updated.ID, updated.PhotoKeys); err != nil {
+		return api.OwnListing{}, err
+	}
+	if err := replaceAvailability(ctx, tx, updated.ID, lo.FromPtrOr(input.Availability, []api.AvailabilityRange{})); err != nil {
+		return api.OwnListing{}, err
+	}
+	if !hasSameAddress(current, updated) {
+		if err := notifyAddressChange(ctx, tx, updated); err != nil {
+			return api.OwnListing{}, err
+		}
+	}
+	return buildOwnListing(ctx, tx.Queries, updated)
+}
+
+func updateFields(ctx context.Context, tx *store.Tx, current db.Listing, input api.ListingInput) (db.Listing, error) {
+	if current.Status == db.ListingStatusRemoved {
+		return db.Listing{}, errRemoved
+	}
+	fields := db.UpdateListingParams{
+		ID:                  current.ID,
+		Status:              lo.Ternary(lo.FromPtr(input.Publish), db.ListingStatusPublished, current.Status),
+		Title:               input.Title,
+		Description:         lo.FromPtr(input.Description),
+		PlaceType:           db.PlaceType(lo.FromPtrOr(input.PlaceType, api.PlaceTypeRoom)),
+		Capacity:            lo.FromPtrOr(input.Capacity, 1),
+		Rules:               lo.FromPtr(input.Rules),
+		PhotoKeys:           lo.FromPtrOr(input.PhotoKeys, []string{}),
+		Address:             lo.FromPtr(input.Address),
+		ArrivalInstructions: lo.FromPtr(input.ArrivalInstructions),
+		CheckInTime:         input.CheckInTime,
+		TimeZone:            current.TimeZone,
+		Now:                 tx.Now,
+	}
+	if err := setLocationFields(&fields, input); err != nil {
+		return db.Listing{}, err
+	}
+	updated, err := tx.UpdateListing(ctx, fields)
+	if err != nil || updated.Status == db.ListingStatusDraft {
+		return updated, err
+	}
+	return updated, validateCompleteness(updated)
+}
+
+func hasSameAddress(a, b db.Listing) bool {
+	return a.Address == b.Address && lo.FromPtr(a.Lat) == lo.FromPtr(b.Lat) && lo.FromPtr(a.Lng) == lo.FromPtr(b.Lng)
+}
+
+func notifyAddressChange(ctx context.Context, tx *store.Tx, listing db.Listing) error {
+	requests, err := tx.ListAcceptedListingRequests(ctx, listing.ID)
+	if err != nil {
+		return err
+	}
+	for _, request := range requests {
+		changed := notification.Notification{
+			Type: db.NotificationTypeStayAddressChanged, ActorID: &listing.HostID, RequestID: &request.ID,
+		}
+		if err := notification.Create(ctx, tx, changed, request.GuestID); err != nil {
+			return err
+		}
+		if err := realtime.PublishRequestUpdate(ctx, tx, request.ID, request.GuestID, listing.HostID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
