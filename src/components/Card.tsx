@@ -10,9 +10,10 @@ type CardProps = ViewProps & {
   padding?: keyof Theme['spacing'] | 'none';
   /** Makes the whole card one control, so it must not contain another. */
   onPress?: () => void;
+  disabled?: boolean;
 };
 
-export function Card({ variant = 'surface', padding, onPress, style, ...viewProps }: CardProps) {
+export function Card({ variant = 'surface', padding, onPress, disabled, style, ...viewProps }: CardProps) {
   const { spacing } = useTheme();
   const styles = useStyles();
   const cardStyle = [
@@ -22,7 +23,7 @@ export function Card({ variant = 'surface', padding, onPress, style, ...viewProp
     style,
   ];
   return onPress ? (
-    <AppPressable onPress={onPress} style={cardStyle} {...viewProps} />
+    <AppPressable onPress={onPress} disabled={disabled} style={cardStyle} {...viewProps} />
   ) : (
     <View style={cardStyle} {...viewProps} />
   );

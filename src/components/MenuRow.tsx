@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { RowLabel } from './RowLabel';
 
 type MenuRowProps = {
   label: string;
@@ -35,16 +34,7 @@ export function MenuRow({
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={destructive ? 'error' : 'info'} />}
-      <Column fill>
-        <AppText variant="row" color={destructive ? 'errorText' : 'text'}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="secondary" color="textMuted">
-            {description}
-          </AppText>
-        ) : null}
-      </Column>
+      <RowLabel label={label} description={description} color={destructive ? 'errorText' : 'text'} />
       <CountBadge count={badgeCount} />
       {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>

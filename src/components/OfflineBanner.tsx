@@ -6,7 +6,7 @@ import { createStyles } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function OfflineBanner({ message = "You're offline. Showing what's saved." }: { message?: string }) {
+export function OfflineBanner({ message = 'You’re offline. Showing what’s saved.' }: { message?: string }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   if (isOnline) return null;

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { getMonthStart, getToday } from '@/lib/calendar-date';
+import { formatCount, formatDate } from '@/lib/format';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { selectDate, type DateSelection, type SelectionRules } from '@/lib/range-selection';
+import { createStyles } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { FieldError } from '../form/Field';
+import { Column } from '../Layout';
+import { CalendarContext, type MarkedRange } from './calendar-context';
+import { CalendarHeader } from './CalendarHeader';
+import { MonthGrid } from './MonthGrid';
+
+type RangeCalendarProps = SelectionRules & {
+  value?: DateSelection;
+  /** Omit for a read-only calendar. */
+  onChange?: (selection: DateSelection) => void;
+  /** A host's open and blocked nights. They colour the days and do not restrict the selection. */
+  markedRanges?: readonly MarkedRange[];
+  error?: string;
+};
+
+function describeNextStep({ start, end }: DateSelection, { mode, maxNights }: SelectionRules) {
+  if (!start || end || mode === 'inclusive') return undefined;
+  return maxNights
+    ? `Now choose check-out, up to ${formatCount(maxNights, 'night')}.`
+    : 'Now choose check-out.';
+}
+
+/** `minDate` defaults to the device's today. Pass the listing's own where one applies. */
+export function RangeCalendar({
+  value: selection = {},
+  onChange,
+  markedRanges,
+  error,
+  minDate = getToday(),
+  ...otherRules
+}: RangeCalendarProps) {
+  const styles = useStyles();
+  const rules = { ...otherRules, minDate };
+  const [chosenMonth, setChosenMonth] = useState<string>();
+  const [rejectedDate, setRejectedDate] = useState<string>();
+
+  const firstNight = rules.availableNights?.find((range) => range.end >= minDate)?.start ?? minDate;
+  const month =
+    chosenMonth ?? getMonthStart(selection.start || (firstNight > minDate ? firstNight : minDate));
+  const hint = rejectedDate
+    ? `${formatDate(rejectedDate)} is for check-out only.`
+    : describeNextStep(selection, rules);
+  useAnnouncement(hint);
+
+  function handleDayPress(date: string) {
+    const nextSelection = selectDate(selection, date, rules);
+    const isRejected = nextSelection === selection;
+    setChosenMonth(month);
+    setRejectedDate(isRejected ? date : undefined);
+    if (isRejected) return;
+    playSelectionHaptic();
+    onChange?.(nextSelection);
+  }
+
+  return (
+    <Column gap="sm">
+      <Card padding="none" style={[styles.card, Boolean(error) && styles.invalid]}>
+        <CalendarHeader
+          month={month}
+          minDate={minDate}
+          maxDate={rules.maxDate}
+          onMonthChange={setChosenMonth}
+        />
+        <CalendarContext value={{ selection, rules, markedRanges, onDayPress: onChange && handleDayPress }}>
+          <MonthGrid month={month} />
+        </CalendarContext>
+        {hint && (
+          <AppText variant="secondary" color="textMuted" align="center">
+            {hint}
+          </AppText>
+        )}
+      </Card>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxs, paddingBottom: 10 },
+  invalid: { borderColor: colors.errorText },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+
+import { AppText } from '../AppText';
+import type { ButtonVariant } from '../Button';
+import { FooterSummaryRow, type FooterSummary } from '../Footer';
+import { FieldError } from './Field';
+import { FormLayout } from './FormLayout';
+import { SubmitButton } from './SubmitButton';
+import { useFormSubmit } from './use-form-submit';
+import type { ZodForm } from './use-zod-form';
+
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
+type FormScreenProps<Input extends FieldValues, Output> = {
+  form: ZodForm<Input, Output>;
+  header: ReactNode;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  /** Receives valid, trimmed values. It may navigate away without the discard prompt until it settles. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  summary?: FooterSummary;
+  /** Disables the submit button and says why. */
+  disabledReason?: string;
+  /** Decides whether leaving asks first. Defaults to whether any field differs from its default. */
+  hasUnsavedChanges?: boolean;
+  children: ReactNode;
+};
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  header,
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  summary,
+  disabledReason,
+  hasUnsavedChanges,
+  children,
+}: FormScreenProps<Input, Output>) {
+  const { isDirty } = useFormState({ control: form.control });
+  const { runUnguarded } = useDiscardGuard(hasUnsavedChanges ?? isDirty);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, (values) =>
+    runUnguarded(() => onSubmit(values)),
+  );
+
+  const button = (
+    <SubmitButton
+      label={submitLabel}
+      variant={submitVariant}
+      busy={isSubmitting}
+      disabled={Boolean(disabledReason)}
+      onPress={submitForm}
+    />
+  );
+  const footer = (
+    <>
+      <FieldError announce message={errorMessage} maxScale={MAX_FOOTER_FONT_SCALE} />
+      {disabledReason ? (
+        <AppText variant="secondary" color="textMuted" align="center" maxScale={MAX_FOOTER_FONT_SCALE}>
+          {disabledReason}
+        </AppText>
+      ) : null}
+      {summary ? <FooterSummaryRow {...summary}>{button}</FooterSummaryRow> : button}
+    </>
+  );
+  return (
+    <FormLayout header={header} footer={footer}>
+      {children}
+    </FormLayout>
+  );
+}

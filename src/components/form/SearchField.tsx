@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+
+type SearchFieldProps = Omit<AppTextInputProps, 'onChange' | 'onChangeText' | 'style'> & {
+  /** Read by screen readers. */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+};
+
+export function SearchField({ label, value, onChange, ...inputProps }: SearchFieldProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Icon name="search" size={20} color="textMuted" />
+      <AppTextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        {...inputProps}
+      />
+      {value ? (
+        <IconButton icon="close-circle" label="Clear search" variant="plain" onPress={() => onChange('')} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  input: { flex: 1, minHeight: sizes.input - 2, paddingHorizontal: 10 },
+}));

@@ -1,0 +1,69 @@
+import { Switch, View } from 'react-native';
+
+import { playSelectionHaptic } from '@/lib/haptics';
+import { createStyles, fixedColors, useTheme } from '@/theme';
+
+import { AppPressable } from '../AppPressable';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { RowLabel } from '../RowLabel';
+
+type SwitchRowProps = {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+};
+
+/** A row of a `MenuGroup`. Its label toggles the switch too; screen readers see only the switch as a control. */
+export function SwitchRow({ label, description, icon, value, onChange, disabled }: SwitchRowProps) {
+  const { colors, isLargeText } = useTheme();
+  const styles = useStyles();
+
+  function toggleValue() {
+    playSelectionHaptic();
+    onChange(!value);
+  }
+
+  return (
+    <View style={styles.row}>
+      <AppPressable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={toggleValue}
+        style={styles.label}
+      >
+        {icon && !isLargeText && <IconTile icon={icon} />}
+        <RowLabel label={label} description={description} />
+      </AppPressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={toggleValue}
+        disabled={disabled}
+        trackColor={{ false: colors.inputBorder, true: colors.accent }}
+        thumbColor={fixedColors.white}
+        ios_backgroundColor={colors.inputBorder}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  label: {
+    flex: 1,
+    minHeight: 57,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  control: { alignSelf: 'center' },
+}));

@@ -1,0 +1,16 @@
+export { Checkbox } from './Checkbox';
+export { DateField, TimeField } from './DateTimeFields';
+export { Field, FieldError, PrivacyNote, type FieldProps } from './Field';
+export { FormLayout } from './FormLayout';
+export { FormScreen } from './FormScreen';
+export { FormTextField } from './FormTextField';
+export { OptionCards, type Option } from './OptionCards';
+export { SearchField } from './SearchField';
+export { SelectField } from './SelectField';
+export { Stepper } from './Stepper';
+export { SubmitButton } from './SubmitButton';
+export { SwitchRow } from './SwitchRow';
+export { TextField } from './TextField';
+export { useFormField } from './use-form-field';
+export { useFormSubmit } from './use-form-submit';
+export { useZodForm, type ZodForm } from './use-zod-form';
