@@ -124,6 +124,80 @@ paths:
           description: The token is revoked.
         default:
           $ref: '#/components/responses/Failure'
+  /threads:
+    get:
+      operationId: listThreads
+      tags: [chat]
+      description: Lists the viewer's threads that have a message or a stay request, most recently active first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the inbox.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}/thread:
+    get:
+      operationId: getThread
+      tags: [chat]
+      description: |
+        Returns the viewer's one thread with a member. It exists for every member whom the viewer
+        may message, and stays readable for good once it has a message or a stay request.
+      parameters:
+        - $ref: '#/components/parameters/MemberId'
+      responses:
+        '200':
+          description: The thread with its latest messages.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+        default:
+          $ref: '#/components/responses/Failure'
+  /threads/{threadId}/messages:
+    get:
+      operationId: listMessages
+      tags: [chat]
+      description: |
+        Lists the messages that directly follow `afterSequence` or directly precede `beforeSequence`,
+        or with neither, the latest ones.
+      parameters:
+        - $ref: '#/components/parameters/ThreadId'
+        - {name: afterSequence, in: query, schema: {$ref: '#/components/schemas/MessageSequence'}}
+        - {name: beforeSequence, in: query, schema: {$ref: '#/components/schemas/MessageSequence'}}
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The messages, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /threads/{threadId}/read-marker:
+    put:
+      operationId: markThreadRead
+      tags: [chat]
+      description: Marks the messages up to a sequence number as read. The marker never moves back.
+      parameters:
+        - $ref: '#/components/parameters/ThreadId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerInput'
+      responses:
+        '204':
+          description: The messages are read.
+        default:
+          $ref: '#/components/responses/Failure'
   /listings:
     get:
       operationId: listListings
@@ -704,6 +778,13 @@ components:
       schema:
         type: string
         format: uuid
+    ThreadId:
+      name: threadId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     SearchPlaceId:
       name: placeId
       in: query
@@ -769,6 +850,7 @@ components:
         - resend_too_soon
         - email_sign_in_locked
         - email_not_sent
+        - thread_read_only
         - listing_incomplete
         - listing_is_draft
         - listing_removed
@@ -1037,6 +1119,122 @@ components:
           type: string
         viewer:
           $ref: '#/components/schemas/Viewer'
+    MessageSequence:
+      type: integer
+      description: A thread's messages are numbered from 1, without gaps. 0 precedes them all.
+      minimum: 0
+      maximum: 2147483647
+    Message:
+      type: object
+      required: [id, threadId, sequence, senderId, clientId, text, sentAt, removed]
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        sequence:
+          $ref: '#/components/schemas/MessageSequence'
+        senderId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        text:
+          type: string
+          description: Empty if an admin removed the message.
+        sentAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+        removed:
+          type: boolean
+    MessagePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+    ReadOnlyReason:
+      type: string
+      description: |
+        Why a thread accepts no messages. `member_unavailable` does not disclose whether the other
+        member is suspended or has blocked the viewer.
+      enum: [member_deleted, member_blocked, member_unavailable]
+    ThreadSummary:
+      type: object
+      required: [id, member, lastMessageAt, unreadCount]
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        readOnlyReason:
+          $ref: '#/components/schemas/ReadOnlyReason'
+        requestId:
+          type: string
+          format: uuid
+          description: The latest stay request between the two.
+        lastMessage:
+          $ref: '#/components/schemas/Message'
+        lastMessageAt:
+          type: string
+          format: date-time
+          description: Of the latest message or stay request.
+        unreadCount:
+          type: integer
+    ThreadPage:
+      type: object
+      required: [items, unreadCount]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadSummary'
+        nextCursor:
+          type: string
+        unreadCount:
+          type: integer
+          description: The sum over all of the viewer's threads.
+    Thread:
+      type: object
+      required: [id, member, messages, readSequence, otherReadSequence]
+      properties:
+        id:
+          type: string
+          format: uuid
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        readOnlyReason:
+          $ref: '#/components/schemas/ReadOnlyReason'
+        requestId:
+          type: string
+          format: uuid
+          description: The latest stay request between the two.
+        messages:
+          type: array
+          description: The latest 30, oldest first.
+          items:
+            $ref: '#/components/schemas/Message'
+        readSequence:
+          type: integer
+          description: The viewer's read marker.
+        otherReadSequence:
+          type: integer
+          description: The other member's read marker.
+    ReadMarkerInput:
+      type: object
+      additionalProperties: false
+      required: [sequence]
+      properties:
+        sequence:
+          $ref: '#/components/schemas/MessageSequence'
     Latitude:
       type: number
       format: double
@@ -1363,6 +1561,216 @@ components:
       properties:
         key:
           $ref: '#/components/schemas/MediaKey'
+    ClientFrame:
+      description: |
+        A JSON text frame that a client sends on the WebSocket at `GET /socket`, of at most 32 KB.
+
+        The first frame is `authenticate`, within 10 seconds, and the server answers `ready`. Events
+        are not replayed, so after `ready` a client fetches what it missed. A later frame that fails
+        gets an `error` frame, and the socket stays open.
+
+        | Close code | Meaning | The client |
+        | --- | --- | --- |
+        | 4401 | The session is invalid or was revoked | Signs out |
+        | 4403 | The member is not approved | Reloads the member's status |
+        | 1008 | The first frame was not `authenticate` | Has a bug |
+        | 1009 | A frame was too large | Has a bug |
+        | 1013 | The replica is stopping or lost its database, or the client read too slowly | Reconnects |
+      oneOf:
+        - $ref: '#/components/schemas/AuthenticateFrame'
+        - $ref: '#/components/schemas/PingFrame'
+        - $ref: '#/components/schemas/MessageSendFrame'
+    AuthenticateFrame:
+      type: object
+      additionalProperties: false
+      required: [type, token]
+      properties:
+        type:
+          type: string
+          enum: [authenticate]
+        token:
+          type: string
+          maxLength: 200
+    PingFrame:
+      type: object
+      description: Answered by `pong`, for clients that cannot send a protocol-level ping.
+      additionalProperties: false
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [ping]
+    MessageSendFrame:
+      type: object
+      description: Answered by `message:ack` or `error`, with the same `clientId`.
+      additionalProperties: false
+      required: [type, threadId, text, clientId]
+      properties:
+        type:
+          type: string
+          enum: ['message:send']
+        threadId:
+          type: string
+          format: uuid
+        text:
+          $ref: '#/components/schemas/MessageText'
+        clientId:
+          $ref: '#/components/schemas/ClientId'
+    MessageText:
+      type: string
+      minLength: 1
+      maxLength: 2000
+    ServerFrame:
+      description: A JSON text frame that the server sends. A client ignores types that it does not know.
+      oneOf:
+        - $ref: '#/components/schemas/ReadyFrame'
+        - $ref: '#/components/schemas/PongFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+        - $ref: '#/components/schemas/MessageAckFrame'
+        - $ref: '#/components/schemas/MessageNewFrame'
+        - $ref: '#/components/schemas/MessageReadFrame'
+        - $ref: '#/components/schemas/MessageRemovedFrame'
+        - $ref: '#/components/schemas/ThreadsChangedFrame'
+        - $ref: '#/components/schemas/RequestUpdateFrame'
+        - $ref: '#/components/schemas/BadgesChangedFrame'
+        - $ref: '#/components/schemas/PushFrame'
+    ReadyFrame:
+      type: object
+      description: The socket receives every event that is committed from now until it closes.
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [ready]
+    PongFrame:
+      type: object
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [pong]
+    ErrorFrame:
+      type: object
+      required: [type, error]
+      properties:
+        type:
+          type: string
+          enum: [error]
+        clientId:
+          type: string
+          description: Present if the failed frame had one.
+        error:
+          $ref: '#/components/schemas/ErrorBody'
+    MessageAckFrame:
+      type: object
+      description: The message is committed. A retry gets the same ack.
+      required: [type, clientId, id, sentAt, sequence]
+      properties:
+        type:
+          type: string
+          enum: ['message:ack']
+        clientId:
+          type: string
+        id:
+          type: string
+          format: uuid
+        sentAt:
+          type: string
+          format: date-time
+        sequence:
+          type: integer
+    MessageNewFrame:
+      type: object
+      description: Sent to both members. The sender can receive it before or after the ack.
+      required: [type, message]
+      properties:
+        type:
+          type: string
+          enum: ['message:new']
+        message:
+          $ref: '#/components/schemas/Message'
+    MessageReadFrame:
+      type: object
+      description: Sent to both members when one has read the thread up to `sequence`.
+      required: [type, threadId, readerId, sequence, readAt]
+      properties:
+        type:
+          type: string
+          enum: ['message:read']
+        threadId:
+          type: string
+          format: uuid
+        readerId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        readAt:
+          type: string
+          format: date-time
+    MessageRemovedFrame:
+      type: object
+      description: An admin removed the message.
+      required: [type, threadId, id]
+      properties:
+        type:
+          type: string
+          enum: ['message:removed']
+        threadId:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+    ThreadsChangedFrame:
+      type: object
+      description: One of the member's threads became read-only.
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: ['threads:changed']
+    RequestUpdateFrame:
+      type: object
+      description: A stay request was created or changed.
+      required: [type, requestId]
+      properties:
+        type:
+          type: string
+          enum: ['request:update']
+        requestId:
+          type: string
+          format: uuid
+    BadgesChangedFrame:
+      type: object
+      description: One of the member's badge counts changed. `message:new` implies the same for its recipient.
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: ['badges:changed']
+    PushFrame:
+      type: object
+      description: A notification for the device to display.
+      required: [type, id, title, body, path]
+      properties:
+        type:
+          type: string
+          enum: [push]
+        id:
+          type: string
+          description: A repeated delivery has the same value.
+        title:
+          type: string
+        body:
+          type: string
+        path:
+          type: string
+          description: The deep link that a tap opens.
+        threadId:
+          type: string
+          format: uuid
+          description: Present for a chat message.
     StayListing:
       type: object
       description: Absent from a request whose listing is deleted or hidden from the viewer.

@@ -21,10 +21,13 @@ CREATE TABLE thread_members (
     unread_since timestamptz,
     -- NULL until the thread has a message or a request.
     last_activity_at timestamptz,
+    -- Whether the member has sent a message since the last block between the two.
+    has_sent boolean NOT NULL DEFAULT false,
     PRIMARY KEY (thread_id, member_id)
 );
 
 CREATE INDEX thread_members_inbox_idx ON thread_members (member_id, last_activity_at, thread_id);
+CREATE INDEX thread_members_unread_idx ON thread_members (member_id) WHERE unread_count > 0;
 
 CREATE TABLE messages (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -35,6 +38,7 @@ CREATE TABLE messages (
     text text NOT NULL,
     sent_at timestamptz NOT NULL,
     read_at timestamptz,
+    -- A removed message keeps its row without its text, so sequence numbers have no gaps.
     removed_at timestamptz,
     UNIQUE (thread_id, sequence),
     UNIQUE (sender_id, client_id)

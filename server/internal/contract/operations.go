@@ -21,11 +21,19 @@ type Operation struct {
 	IsUpload bool
 }
 
+var getDocument = sync.OnceValue(func() *openapi3.T {
+	defineStringFormats()
+	return lo.Must(openapi3.NewLoader().LoadFromData(porchlight.OpenAPIDocument))
+})
+
+// GetSchema returns a schema of the document's components. It panics if there is none with that name.
+func GetSchema(name string) *openapi3.Schema {
+	return getDocument().Components.Schemas[name].Value
+}
+
 // GetOperations returns every operation by its ServeMux pattern, such as "GET /listings/{listingId}".
 var GetOperations = sync.OnceValue(func() map[string]*Operation {
-	defineStringFormats()
-	document := lo.Must(openapi3.NewLoader().LoadFromData(porchlight.OpenAPIDocument))
-
+	document := getDocument()
 	operations := map[string]*Operation{}
 	for path, pathItem := range document.Paths.Map() {
 		for method, definition := range pathItem.Operations() {

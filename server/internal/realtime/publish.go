@@ -1,30 +1,84 @@
-// Package realtime delivers events to members' sockets on every replica.
+// Package realtime delivers events to members' sockets on every replica. The ClientFrame and
+// ServerFrame schemas of openapi.yaml define the protocol.
+//
+// An event is a PostgreSQL notification, so it is delivered only if its transaction commits, and in
+// commit order. A socket receives every event of its member or is closed: there are no silent gaps.
 package realtime
 
 import (
 	"context"
 	"encoding/json"
+	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
+	"porchlight/internal/api"
 	"porchlight/internal/store"
 )
 
-// event is the payload of a PostgreSQL notification. It holds IDs because a payload has at most 7,999 bytes.
+// These limits keep an event within the 7,999 bytes of a notification's payload.
+const (
+	maxMembersPerEvent = 100
+	maxPushTextLength  = 300
+)
+
+// event is the payload of a notification. It has one of Frame, MessageID and IsRevocation.
 type event struct {
-	Type      string      `json:"type"`
 	MemberIDs []uuid.UUID `json:"memberIds"`
-	RecordID  uuid.UUID   `json:"recordId,omitzero"`
+	// SessionID, if set, restricts the event to that session's sockets.
+	SessionID uuid.UUID       `json:"sessionId,omitzero"`
+	Frame     json.RawMessage `json:"frame,omitzero"`
+	// MessageID stands for a message:new frame, which can exceed the payload limit.
+	MessageID    uuid.UUID `json:"messageId,omitzero"`
+	IsRevocation bool      `json:"isRevocation,omitzero"`
+}
+
+// PublishFrame sends a ServerFrame of at most 4 KB to the members' devices, after the commit.
+func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uuid.UUID) error {
+	for chunk := range slices.Chunk(lo.Uniq(memberIDs), maxMembersPerEvent) {
+		if err := publishEvent(ctx, tx, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// PublishMessage sends a new chat message to both members' devices, after the commit.
+func PublishMessage(ctx context.Context, tx *store.Tx, messageID, senderID, recipientID uuid.UUID) error {
+	return publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{recipientID, senderID}, MessageID: messageID})
 }
 
 // PublishRequestUpdate tells the members' devices, after the commit, that a stay request changed.
 func PublishRequestUpdate(ctx context.Context, tx *store.Tx, requestID uuid.UUID, memberIDs ...uuid.UUID) error {
-	return publishEvent(ctx, tx, event{Type: "request:update", MemberIDs: memberIDs, RecordID: requestID})
+	frame := api.RequestUpdateFrame{Type: api.RequestUpdateFrameTypeRequestUpdate, RequestID: requestID}
+	return PublishFrame(ctx, tx, frame, memberIDs...)
 }
 
-// PublishRevocation closes, after the commit, each of the member's sockets whose session no longer exists.
+// PublishBadgeChange tells the members' devices, after the commit, to fetch their badge counts.
+func PublishBadgeChange(ctx context.Context, tx *store.Tx, memberIDs ...uuid.UUID) error {
+	return PublishFrame(ctx, tx, api.BadgesChangedFrame{Type: api.BadgesChangedFrameTypeBadgesChanged}, memberIDs...)
+}
+
+// PublishPush sends a push frame to the given sessions of a member, after the commit. It sets the
+// frame's type and shortens a long title or body.
+func PublishPush(ctx context.Context, tx *store.Tx, memberID uuid.UUID, sessionIDs []uuid.UUID, frame api.PushFrame) error {
+	frame.Type = api.PushFrameTypePush
+	frame.Title = lo.Ellipsis(frame.Title, maxPushTextLength)
+	frame.Body = lo.Ellipsis(frame.Body, maxPushTextLength)
+	for _, sessionID := range sessionIDs {
+		err := publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{memberID}, SessionID: sessionID, Frame: encodeFrame(frame)})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// PublishRevocation closes, after the commit, each of the member's sockets whose session no longer
+// exists, or all of them if the member is no longer approved.
 func PublishRevocation(ctx context.Context, tx *store.Tx, memberID uuid.UUID) error {
-	return publishEvent(ctx, tx, event{Type: "revocation", MemberIDs: []uuid.UUID{memberID}})
+	return publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{memberID}, IsRevocation: true})
 }
 
 func publishEvent(ctx context.Context, tx *store.Tx, published event) error {

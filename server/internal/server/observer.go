@@ -19,16 +19,21 @@ type metrics struct {
 	requestDuration *prometheus.HistogramVec
 }
 
-func newMetrics() *metrics {
+func newMetrics(countSockets func() int) *metrics {
 	requestDuration := prometheus.NewHistogramVec(prometheus.HistogramOpts{
 		Name:    "porchlight_http_request_duration_seconds",
 		Help:    "Duration of API requests.",
 		Buckets: prometheus.ExponentialBuckets(0.001, 4, 8),
 	}, []string{"operation", "status"})
+	openSockets := prometheus.NewGaugeFunc(prometheus.GaugeOpts{
+		Name: "porchlight_open_sockets",
+		Help: "Authenticated sockets on this replica.",
+	}, func() float64 { return float64(countSockets()) })
 
 	registry := prometheus.NewRegistry()
 	registry.MustRegister(
 		requestDuration,
+		openSockets,
 		collectors.NewGoCollector(),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 	)

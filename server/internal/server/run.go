@@ -38,9 +38,18 @@ func (s *Server) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-// ServeAPI serves the API on the listener until ctx ends.
+// ServeAPI serves the API and its sockets on the listener until ctx ends.
 func (s *Server) ServeAPI(ctx context.Context, listener net.Listener) error {
-	return s.serveHTTP(ctx, listener, s.Handler)
+	ctx, stopHub := context.WithCancel(ctx)
+	defer stopHub()
+	hubStopped, err := s.hub.Start(ctx)
+	if err != nil {
+		return errors.Join(err, listener.Close())
+	}
+	err = s.serveHTTP(ctx, listener, s.Handler)
+	stopHub()
+	<-hubStopped
+	return err
 }
 
 func (s *Server) serveMetrics(ctx context.Context) error {

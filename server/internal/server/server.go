@@ -7,10 +7,12 @@ import (
 
 	"github.com/google/uuid"
 
+	"porchlight/internal/chat"
 	"porchlight/internal/config"
 	"porchlight/internal/jobs"
 	"porchlight/internal/mail"
 	"porchlight/internal/ratelimit"
+	"porchlight/internal/realtime"
 	"porchlight/internal/store"
 )
 
@@ -30,6 +32,7 @@ type Server struct {
 
 	options Options
 	metrics *metrics
+	hub     *realtime.Hub
 }
 
 // New builds a server that is ready to Run.
@@ -42,7 +45,16 @@ func New(options Options) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	serverMetrics := newMetrics()
+	writeLimiter := ratelimit.New[uuid.UUID](options.Config.WritesPerMinute)
+	hub := &realtime.Hub{
+		Store:        options.Store,
+		Logger:       options.Logger,
+		WriteLimiter: writeLimiter,
+		Authenticate: handlers.Authenticate,
+		SendMessage:  handlers.SendMessage,
+		LoadMessage:  chat.LoadMessage,
+	}
+	serverMetrics := newMetrics(hub.CountSockets)
 	routes := &router{
 		ServeMux: http.NewServeMux(),
 		observer: &observer{logger: options.Logger, metrics: serverMetrics},
@@ -50,9 +62,10 @@ func New(options Options) (*Server, error) {
 			authenticate:    handlers.Authenticate,
 			clientAddresses: clientAddresses,
 			signInLimiter:   ratelimit.New[string](options.Config.SignInCallsPerMinute),
-			writeLimiter:    ratelimit.New[uuid.UUID](options.Config.WritesPerMinute),
+			writeLimiter:    writeLimiter,
 		},
 	}
 	routes.mountOperations(handlers)
-	return &Server{Handler: routes, Jobs: handlers.collectJobs(), options: options, metrics: serverMetrics}, nil
+	routes.Handle("GET /socket", routes.observer.wrapHandler("openSocket", hub.ServeHTTP))
+	return &Server{Handler: routes, Jobs: handlers.collectJobs(), options: options, metrics: serverMetrics, hub: hub}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -30,8 +31,10 @@ type App struct {
 	Mailer *fake.Mailer
 
 	t          testing.TB
+	options    server.Options
 	server     *server.Server
 	httpClient *http.Client
+	stop       func()
 }
 
 // Start runs a server until the test ends. Each override may change the server's options first.
@@ -62,11 +65,21 @@ func Start(t testing.TB, overrides ...func(*server.Options)) *App {
 	for _, override := range overrides {
 		override(&options)
 	}
-	app.Config = options.Config
-	app.server, err = server.New(options)
-	require.NoError(t, err)
+	app.Config, app.options = options.Config, options
 	app.serveAPI()
 	return app
+}
+
+// StartReplica runs another server on the same database until the test ends.
+func (a *App) StartReplica() *App {
+	replica := *a
+	replica.serveAPI()
+	return &replica
+}
+
+// Stop shuts the server down gracefully, as the end of the test otherwise does.
+func (a *App) Stop() {
+	a.stop()
 }
 
 // SetTime sets the clock to an RFC 3339 time.
@@ -96,15 +109,18 @@ func (a *App) serveAPI() {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(a.t, err)
 	a.URL = "http://" + listener.Addr().String()
+	a.server, err = server.New(a.options)
+	require.NoError(a.t, err)
 
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- a.server.ServeAPI(ctx, listener) }()
-	a.t.Cleanup(func() {
+	a.stop = sync.OnceFunc(func() {
 		a.httpClient.CloseIdleConnections()
 		cancel()
 		require.NoError(a.t, <-result)
 	})
+	a.t.Cleanup(a.stop)
 }
 
 func (a *App) newLogger() *slog.Logger {

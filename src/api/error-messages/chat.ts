@@ -1,3 +1,5 @@
 import type { ErrorMessages } from './types';
 
-export const chatMessages = {} satisfies ErrorMessages;
+export const chatMessages = {
+  thread_read_only: 'This conversation is closed to new messages.',
+} satisfies ErrorMessages;

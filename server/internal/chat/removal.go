@@ -1,0 +1,58 @@
+package chat
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight/internal/api"
+	"porchlight/internal/db"
+	"porchlight/internal/realtime"
+	"porchlight/internal/store"
+)
+
+var threadsChangedFrame = api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}
+
+// RemoveMessage erases a message's text for both members, and stops counting it as unread.
+func RemoveMessage(ctx context.Context, tx *store.Tx, messageID uuid.UUID) error {
+	message, err := tx.GetMessage(ctx, messageID)
+	if err != nil {
+		return err
+	}
+	thread, err := tx.LockThread(ctx, message.ThreadID)
+	if err != nil {
+		return err
+	}
+	if err := tx.RemoveMessage(ctx, db.RemoveMessageParams{ID: messageID, Now: tx.Now}); err != nil {
+		return err
+	}
+	recipientID := lo.Ternary(message.SenderID == thread.MemberA, thread.MemberB, thread.MemberA)
+	if err := recountUnreadMessages(ctx, tx, thread.ID, recipientID); err != nil {
+		return err
+	}
+	frame := api.MessageRemovedFrame{Type: api.MessageRemovedFrameTypeMessageRemoved, ThreadID: thread.ID, ID: messageID}
+	return realtime.PublishFrame(ctx, tx, frame, message.SenderID, recipientID)
+}
+
+// RemoveConnection disconnects two members at a block. Their earlier messages no longer count, so
+// after an unblock each must write again to reconnect. The caller has locked both members.
+func RemoveConnection(ctx context.Context, tx *store.Tx, memberID, otherMemberID uuid.UUID) error {
+	if err := tx.DeleteConnection(ctx, db.DeleteConnectionParams{MemberID: memberID, OtherMemberID: otherMemberID}); err != nil {
+		return err
+	}
+	return realtime.PublishFrame(ctx, tx, threadsChangedFrame, memberID, otherMemberID)
+}
+
+// EraseMemberData deletes a member's connections and empties their inbox. Their messages stay
+// readable by the members who received them.
+func EraseMemberData(ctx context.Context, tx *store.Tx, memberID uuid.UUID) error {
+	if err := tx.DeleteMemberConnections(ctx, memberID); err != nil {
+		return err
+	}
+	otherMemberIDs, err := tx.ClearInbox(ctx, memberID)
+	if err != nil {
+		return err
+	}
+	return realtime.PublishFrame(ctx, tx, threadsChangedFrame, otherMemberIDs...)
+}
