@@ -21,12 +21,17 @@ CREATE TABLE posts (
     travel_to date,
     created_at timestamptz NOT NULL,
     edited_at timestamptz,
-    removed_at timestamptz,
-    UNIQUE (author_id, client_id)
+    -- Set on what remains of a deleted event: its title, time and place, for its attendees.
+    cancelled_at timestamptz,
+    UNIQUE (author_id, client_id),
+    CHECK ((kind IN ('event', 'travel')) = (place_id IS NOT NULL)),
+    CHECK ((kind = 'event') = (event_start IS NOT NULL)),
+    CHECK ((kind = 'travel') = (travel_from IS NOT NULL AND travel_to IS NOT NULL))
 );
 
 CREATE INDEX posts_feed_idx ON posts (created_at, id);
 CREATE INDEX posts_kind_idx ON posts (kind, created_at, id);
+CREATE INDEX posts_cancelled_idx ON posts (event_start) WHERE cancelled_at IS NOT NULL;
 
 CREATE TABLE replies (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -36,11 +41,10 @@ CREATE TABLE replies (
     text text NOT NULL,
     created_at timestamptz NOT NULL,
     edited_at timestamptz,
-    removed_at timestamptz,
     UNIQUE (author_id, client_id)
 );
 
-CREATE INDEX replies_post_idx ON replies (post_id, created_at, id);
+CREATE INDEX replies_post_idx ON replies (post_id, created_at, id) INCLUDE (author_id);
 
 CREATE TABLE event_attendees (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

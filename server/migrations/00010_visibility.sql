@@ -42,11 +42,12 @@ LANGUAGE sql STABLE AS $$
             WHERE guest_id = viewer_id AND status IN ('pending', 'accepted'))))
 $$;
 
+-- A cancelled event is visible to its attendees only.
 CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts
 LANGUAGE sql STABLE AS $$
     SELECT * FROM posts
-    WHERE removed_at IS NULL
-      AND author_id NOT IN (SELECT * FROM hidden_member_ids(viewer_id))
+    WHERE author_id NOT IN (SELECT * FROM hidden_member_ids(viewer_id))
+      AND (cancelled_at IS NULL OR id IN (SELECT post_id FROM event_attendees WHERE member_id = viewer_id))
       AND (visibility = 'members'
         OR author_id = viewer_id
         OR author_id IN (SELECT other_member_id FROM connections WHERE member_id = viewer_id))
@@ -55,6 +56,11 @@ $$;
 -- The caller also checks the reply's post with visible_posts.
 CREATE FUNCTION visible_replies(viewer_id uuid) RETURNS SETOF replies
 LANGUAGE sql STABLE AS $$
-    SELECT * FROM replies
-    WHERE removed_at IS NULL AND author_id NOT IN (SELECT * FROM hidden_member_ids(viewer_id))
+    SELECT * FROM replies WHERE author_id NOT IN (SELECT * FROM hidden_member_ids(viewer_id))
+$$;
+
+-- The caller also checks the event with visible_posts.
+CREATE FUNCTION visible_attendees(viewer_id uuid) RETURNS SETOF event_attendees
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM event_attendees WHERE member_id NOT IN (SELECT * FROM hidden_member_ids(viewer_id))
 $$;

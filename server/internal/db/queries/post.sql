@@ -1,0 +1,63 @@
+-- name: ListPosts :many
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+FROM visible_posts(@viewer_id) AS posts
+JOIN member_summaries ON member_summaries.id = posts.author_id
+WHERE posts.cancelled_at IS NULL
+  AND (posts.created_at, posts.id) < (@after_time::timestamptz, @after_id::uuid)
+ORDER BY posts.created_at DESC, posts.id DESC
+LIMIT @row_limit::integer;
+
+-- name: ListPostsByKind :many
+-- Separate from ListPosts so that each statement keeps one cached plan, on its own index.
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+FROM visible_posts(@viewer_id) AS posts
+JOIN member_summaries ON member_summaries.id = posts.author_id
+WHERE posts.cancelled_at IS NULL AND posts.kind = @kind::post_kind
+  AND (posts.created_at, posts.id) < (@after_time::timestamptz, @after_id::uuid)
+ORDER BY posts.created_at DESC, posts.id DESC
+LIMIT @row_limit::integer;
+
+-- name: GetVisiblePost :one
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+FROM visible_posts(@viewer_id) AS posts
+JOIN member_summaries ON member_summaries.id = posts.author_id
+WHERE posts.id = @post_id::uuid;
+
+-- name: ListPostActivity :many
+SELECT
+    posts.id,
+    (SELECT count(*) FROM visible_replies(@viewer_id) AS replies
+        WHERE replies.post_id = posts.id)::integer AS reply_count,
+    (SELECT count(*) FROM visible_attendees(@viewer_id) AS attendees
+        WHERE posts.kind = 'event' AND attendees.post_id = posts.id)::integer AS attendee_count,
+    EXISTS (SELECT FROM event_attendees
+        WHERE event_attendees.post_id = posts.id AND event_attendees.member_id = @viewer_id) AS attending
+FROM posts
+WHERE posts.id = ANY(@post_ids::uuid[]);
+
+-- name: FindPostIDByClientID :one
+SELECT id FROM posts WHERE author_id = @author_id AND client_id = @client_id;
+
+-- name: LockPost :one
+SELECT * FROM posts WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: LockPostsByAuthor :many
+SELECT * FROM posts WHERE author_id = @author_id ORDER BY id FOR NO KEY UPDATE;
+
+-- name: SavePost :one
+INSERT INTO posts (
+    id, author_id, client_id, kind, visibility, title, body, photo_keys,
+    place_id, lat, lng, event_start, event_end, travel_from, travel_to, created_at
+) VALUES (
+    @id, @author_id, @client_id, @kind, @visibility, @title, @body, @photo_keys,
+    @place_id, @lat, @lng, @event_start, @event_end, @travel_from, @travel_to, @now
+)
+ON CONFLICT (id) DO UPDATE
+SET kind = excluded.kind, visibility = excluded.visibility, title = excluded.title, body = excluded.body,
+    photo_keys = excluded.photo_keys, place_id = excluded.place_id, lat = excluded.lat, lng = excluded.lng,
+    event_start = excluded.event_start, event_end = excluded.event_end,
+    travel_from = excluded.travel_from, travel_to = excluded.travel_to, edited_at = excluded.created_at
+RETURNING *;
+
+-- name: DeletePost :exec
+DELETE FROM posts WHERE id = @id;
