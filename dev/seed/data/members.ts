@@ -159,7 +159,7 @@ const members = {
     organization: 'Serra Viva',
     city: 'Sintra, Portugal',
     bio: 'Forester. I know where the quiet trails are.',
-    reason: 'I have a cabin that deserves more visitors.',
+    reason: 'I have a cottage that deserves more visitors.',
     status: 'approved',
     joinedDaysAgo: 280,
     hasPhoto: false,
