@@ -1,5 +1,6 @@
 import type { Adapters } from '@/platform';
 import { passkeys } from '@/platform/native/passkeys';
+import { createPhotosAdapter } from '@/platform/native/photos';
 
 import { fakeDisplay } from './fake-display';
 import { fakeSecureStorage } from './fake-secure-storage';
@@ -12,6 +13,7 @@ export const adapters: Adapters = {
   datePicker: { Modal: FakeDatePicker },
   display: fakeDisplay,
   passkeys,
+  photos: createPhotosAdapter(async (uri) => (await fetch(uri)).blob()),
   secureStorage: fakeSecureStorage,
   settings: { openSettings: async () => console.info('A phone opens the system Settings here.') },
   sharing: fakeSharing,

@@ -2,6 +2,7 @@ import type { CrashReportsAdapter } from './crash-reports';
 import type { DatePickerAdapter } from './date-picker';
 import type { DisplayAdapter } from './display';
 import type { PasskeysAdapter } from './passkeys';
+import type { PhotosAdapter } from './photos';
 import type { SecureStorageAdapter } from './secure-storage';
 import type { SettingsAdapter } from './settings';
 import type { SharingAdapter } from './sharing';
@@ -12,6 +13,7 @@ export interface Adapters {
   datePicker: DatePickerAdapter;
   display: DisplayAdapter;
   passkeys: PasskeysAdapter;
+  photos: PhotosAdapter;
   secureStorage: SecureStorageAdapter;
   settings: SettingsAdapter;
   sharing: SharingAdapter;

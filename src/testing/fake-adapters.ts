@@ -9,6 +9,10 @@ export function createFakeAdapters(): Adapters {
     datePicker: { Modal: () => null },
     display: { useFontScale: () => 1 },
     passkeys: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
+    photos: {
+      pickPhotos: jest.fn(async () => ({ isAccessDenied: false, uris: ['file:///photo.heic'] })),
+      compressPhoto: jest.fn(async () => new Blob()),
+    },
     secureStorage: createFakeSecureStorage(),
     settings: { openSettings: jest.fn() },
     sharing: { shareDownload: jest.fn(), deleteDownloads: jest.fn() },

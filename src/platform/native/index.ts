@@ -3,6 +3,7 @@ import { createCrashReports } from './crash-reports';
 import { datePicker } from './date-picker';
 import { display } from './display';
 import { passkeys } from './passkeys';
+import { photos } from './photos';
 import { secureStorage } from './secure-storage';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -12,6 +13,7 @@ export const nativeAdapters: Adapters = {
   datePicker,
   display,
   passkeys,
+  photos,
   secureStorage,
   settings,
   sharing,
