@@ -1,4 +1,6 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { Stack, type RoutePaths } from '@/navigation/stack';
+
+import { AppearanceScreen } from './AppearanceScreen';
 
 export type MeParams = {
   Appearance: undefined;
@@ -8,4 +10,4 @@ export const mePaths: RoutePaths<MeParams> = {
   Appearance: 'appearance',
 };
 
-export const meScreens = <></>;
+export const meScreens = <Stack.Screen name="Appearance" component={AppearanceScreen} />;
