@@ -2,6 +2,7 @@ import type { Adapters } from '@/platform';
 import { passkeys } from '@/platform/native/passkeys';
 import { createPhotosAdapter } from '@/platform/native/photos';
 
+import { fakeCalendar } from './fake-calendar';
 import { fakeDisplay } from './fake-display';
 import { fakeSecureStorage } from './fake-secure-storage';
 import { fakeSharing } from './fake-sharing';
@@ -9,6 +10,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 
 /** Stand-ins for the native modules that do not work in a browser. */
 export const adapters: Adapters = {
+  calendar: fakeCalendar,
   crashReports: { recordError: (error) => console.error('Crash report:', error) },
   datePicker: { Modal: FakeDatePicker },
   display: fakeDisplay,

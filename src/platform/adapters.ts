@@ -1,3 +1,4 @@
+import type { CalendarAdapter } from './calendar';
 import type { CrashReportsAdapter } from './crash-reports';
 import type { DatePickerAdapter } from './date-picker';
 import type { DisplayAdapter } from './display';
@@ -9,6 +10,7 @@ import type { SharingAdapter } from './sharing';
 
 /** Everything that the app needs from native modules. The entry point supplies the implementations. */
 export interface Adapters {
+  calendar: CalendarAdapter;
   crashReports: CrashReportsAdapter;
   datePicker: DatePickerAdapter;
   display: DisplayAdapter;

@@ -5,6 +5,7 @@ import { createFakeSecureStorage } from './fake-secure-storage';
 /** Inert adapters whose calls a test can inspect. */
 export function createFakeAdapters(): Adapters {
   return {
+    calendar: { addEvent: jest.fn().mockResolvedValue('saved') },
     crashReports: { recordError: jest.fn() },
     datePicker: { Modal: () => null },
     display: { useFontScale: () => 1 },

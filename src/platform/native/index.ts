@@ -1,4 +1,5 @@
 import type { Adapters } from '../adapters';
+import { calendar } from './calendar';
 import { createCrashReports } from './crash-reports';
 import { datePicker } from './date-picker';
 import { display } from './display';
@@ -9,6 +10,7 @@ import { settings } from './settings';
 import { sharing } from './sharing';
 
 export const nativeAdapters: Adapters = {
+  calendar,
   crashReports: createCrashReports(),
   datePicker,
   display,
