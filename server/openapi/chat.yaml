@@ -121,12 +121,16 @@ components:
         unreadCount: { type: integer, description: The sum over all of the viewer's threads. }
     Thread:
       type: object
-      required: [id, member, messages, readSequence, otherReadSequence]
+      required: [id, member, requests, messages, readSequence, otherReadSequence]
       properties:
         id: { type: string, format: uuid }
         member: { $ref: '#/components/schemas/MemberSummary' }
         readOnlyReason: { $ref: '#/components/schemas/ReadOnlyReason' }
         requestId: { type: string, format: uuid, description: The latest stay request between the two. }
+        requests:
+          type: array
+          description: The stay requests between the two, open ones first.
+          items: { $ref: '#/components/schemas/StayRequestSummary' }
         messages:
           type: array
           description: The latest 30, oldest first.

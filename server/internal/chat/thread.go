@@ -23,7 +23,8 @@ func (h *Handler) GetThread(ctx context.Context, request api.GetThreadRequestObj
 	other := otherMember{summary: row.MemberSummary, isBlockedByViewer: row.IsBlockedByViewer, hasBlockedViewer: row.HasBlockedViewer}
 	thread := api.Thread{
 		ID: row.ID, Member: other.buildSummary(viewerID), ReadOnlyReason: other.getReadOnlyReason(),
-		RequestID: row.RequestID, ReadSequence: row.ReadSequence, OtherReadSequence: row.OtherReadSequence,
+		RequestID: row.RequestID, Requests: []api.StayRequestSummary{},
+		ReadSequence: row.ReadSequence, OtherReadSequence: row.OtherReadSequence,
 	}
 	if thread.ReadOnlyReason != nil && row.LastActivityAt == nil {
 		return nil, apperror.ErrNotFound
@@ -31,6 +32,9 @@ func (h *Handler) GetThread(ctx context.Context, request api.GetThreadRequestObj
 	thread.Messages, err = h.listMessagesBefore(ctx, row.ID, math.MaxInt32, defaultMessageLimit)
 	if err != nil {
 		return nil, err
+	}
+	if row.RequestID != nil {
+		thread.Requests, err = h.ListRequests(ctx, h.Store.Queries, viewerID, request.MemberID, h.Store.Now())
 	}
 	return api.GetThread200JSONResponse(thread), err
 }

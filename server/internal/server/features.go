@@ -71,7 +71,7 @@ func newFeatures(options Options) (*features, error) {
 		accountHandler:      &account.Handler{Store: database, Secret: secret},
 		admissionHandler:    &admission.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
 		authHandler:         &auth.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
-		chatHandler:         &chat.Handler{Store: database},
+		chatHandler:         &chat.Handler{Store: database, ListRequests: stay.ListSummariesBetween},
 		exploreHandler:      &explore.Handler{Store: database},
 		healthHandler:       &healthHandler{store: database},
 		listingHandler:      &listing.Handler{Store: database},
@@ -94,6 +94,7 @@ func (f *features) collectJobs() *jobs.Registry {
 	f.mediaHandler.RegisterJobs(registry)
 	f.moderationHandler.RegisterJobs(registry)
 	f.notificationHandler.RegisterJobs(registry)
+	f.postHandler.RegisterJobs(registry)
 	f.stayHandler.RegisterJobs(registry)
 	return registry
 }
