@@ -15,7 +15,8 @@ func TestCheck09ConnectionsOnlyPostIsVisibleToConnectionsOnly(t *testing.T) {
 	t.Parallel()
 	app := servertest.Start(t)
 	author, connection, stranger := app.CreateMember("Mateo Rojas"), app.CreateMember("Priya Shah"), app.CreateMember("Tom Visser")
-	app.InsertConnection(author, connection)
+	author.SendMessage(connection, "Good to meet you at the reunion.")
+	connection.SendMessage(author, "You too!")
 	photoKeys := []string{author.UploadPhoto(), author.UploadPhoto(), author.UploadPhoto()}
 
 	post := author.CreatePost(servertest.RestrictToConnections(servertest.BuildPostInput(photoKeys...)))

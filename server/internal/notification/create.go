@@ -17,6 +17,7 @@ type Notification struct {
 	RequestID *uuid.UUID
 	PostID    *uuid.UUID
 	ReplyID   *uuid.UUID
+	OfferID   *uuid.UUID
 }
 
 // Create records the notification for each recipient, in the transaction that causes it.
@@ -28,6 +29,7 @@ func Create(ctx context.Context, tx *store.Tx, notification Notification, recipi
 		RequestID: notification.RequestID,
 		PostID:    notification.PostID,
 		ReplyID:   notification.ReplyID,
+		OfferID:   notification.OfferID,
 		Now:       tx.Now,
 	})
 }

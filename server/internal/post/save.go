@@ -13,6 +13,7 @@ import (
 	"porchlight/internal/db"
 	"porchlight/internal/media"
 	"porchlight/internal/store"
+	"porchlight/internal/travel"
 )
 
 var errVisibilityLocked = apperror.NewConflict(api.ErrorCodePostVisibilityLocked, "visibility cannot widen after another member has replied")
@@ -125,5 +126,9 @@ func savePost(ctx context.Context, tx *store.Tx, postID uuid.UUID, input api.Pos
 	if err != nil {
 		return err
 	}
-	return media.SetAttachments(ctx, tx, post.AuthorID, db.MediaParentTypePost, post.ID, post.PhotoKeys)
+	err = media.SetAttachments(ctx, tx, post.AuthorID, db.MediaParentTypePost, post.ID, post.PhotoKeys)
+	if err != nil || post.Kind != db.PostKindTravel {
+		return err
+	}
+	return travel.NotifyOverlappingTravellers(ctx, tx, post)
 }
