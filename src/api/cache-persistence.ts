@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { queryClient } from './query-client';
@@ -38,18 +42,22 @@ const persister = createAsyncStoragePersister({
   serialize: serializeCache,
 });
 
-/** Loads the stored cache, then stores each change. A new app version starts with an empty cache. */
+// A new app version starts with an empty cache, because response shapes may have changed.
+const options = { queryClient, persister, buster: Constants.expoConfig?.version };
+
+/** Rejects after deleting a stored cache that cannot be read. */
 export function restoreCache(): Promise<void> {
-  const [, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: MAX_AGE_MS,
-    buster: Constants.expoConfig?.version,
+  return persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
+}
+
+/** Stores the cache after each change. Returns the unsubscribe function. */
+export function persistCacheChanges(): () => void {
+  return persistQueryClientSubscribe({
+    ...options,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
     },
   });
-  return restored;
 }
 
 export async function deleteStoredCache(): Promise<void> {

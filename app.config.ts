@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { androidFile, hasFirebase, iosFile } from './firebase-files';
+import { version } from './package.json';
+
+const NAVY = '#0D2A57';
+
+const {
+  APP_IDENTIFIER: identifier = 'org.porchlight.app',
+  APPLE_TEAM_ID: appleTeamId,
+  EXPO_PUBLIC_API_URL: apiUrl,
+  GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
+  GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
+} = process.env;
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
+const config: ExpoConfig = {
+  name: 'Porchlight',
+  slug: 'porchlight',
+  scheme: 'porchlight',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: identifier,
+    appleTeamId,
+    // Passkeys belong to the server's host name.
+    associatedDomains: apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : undefined,
+    googleServicesFile: iosFile,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: identifier,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    googleServicesFile: androidFile,
+    // The offline cache holds members' messages, which must not be copied to a cloud backup.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        ios: { useFrameworks: 'static' },
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        calendarPermission: 'Porchlight adds the stays and events you choose to your calendar.',
+        writeOnlyCalendarPermission: 'Porchlight adds the stays and events you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Porchlight uses the photos you choose for your profile, your home and your posts.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Porchlight centres the map on you, to show homes nearby.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    ...(hasFirebase ? firebasePlugins : []),
+  ],
+  extra: {
+    hasFirebase,
+    hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+};
+
+export default config;

@@ -1,0 +1,82 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { Viewer } from '@/api/generated';
+import { accountScreens } from '@/screens/account/routes';
+import { adminScreens } from '@/screens/admin/routes';
+import { admissionScreens } from '@/screens/admission/routes';
+import { authScreens, signInScreens, unapprovedScreens } from '@/screens/auth/routes';
+import { chatScreens } from '@/screens/chat/routes';
+import { communityScreens } from '@/screens/community/routes';
+import { exploreScreens } from '@/screens/explore/routes';
+import { listingsScreens } from '@/screens/listings/routes';
+import { meScreens } from '@/screens/me/routes';
+import { membersScreens } from '@/screens/members/routes';
+import { moderationScreens } from '@/screens/moderation/routes';
+import { notificationsScreens } from '@/screens/notifications/routes';
+import { reviewsScreens } from '@/screens/reviews/routes';
+import { staysScreens } from '@/screens/stays/routes';
+import { travelScreens } from '@/screens/travel/routes';
+import { ViewerContext } from '@/stores/session/viewer';
+
+import { buildLinking } from './linking';
+import { MemberServices } from './MemberServices';
+import { navigationRef } from './navigation-ref';
+import { Stack } from './stack';
+import { Tabs } from './Tabs';
+
+/** A route exists only at its access level, and each level opens on its first screen. */
+const screensByAccess = {
+  signedOut: signInScreens,
+  unapproved: (
+    <>
+      {unapprovedScreens}
+      {accountScreens}
+    </>
+  ),
+  approved: (
+    <>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {accountScreens}
+      {adminScreens}
+      {admissionScreens}
+      {authScreens}
+      {chatScreens}
+      {communityScreens}
+      {exploreScreens}
+      {listingsScreens}
+      {meScreens}
+      {membersScreens}
+      {moderationScreens}
+      {notificationsScreens}
+      {reviewsScreens}
+      {staysScreens}
+      {travelScreens}
+    </>
+  ),
+};
+
+function getAccessLevel(viewer: Viewer | undefined): keyof typeof screensByAccess {
+  if (!viewer) return 'signedOut';
+  return viewer.status === 'approved' ? 'approved' : 'unapproved';
+}
+
+export function RootNavigator({ viewer }: { viewer?: Viewer }) {
+  const [isReady, setIsReady] = useState(false);
+  const accessLevel = getAccessLevel(viewer);
+
+  return (
+    <ViewerContext value={viewer}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={buildLinking(accessLevel === 'unapproved' ? 'MemberStatus' : 'Tabs')}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Group navigationKey={accessLevel}>{screensByAccess[accessLevel]}</Stack.Group>
+        </Stack.Navigator>
+        {isReady && accessLevel === 'approved' && <MemberServices />}
+      </NavigationContainer>
+    </ViewerContext>
+  );
+}
