@@ -50,7 +50,12 @@ export function Screen({
 
   return (
     // The keyboard covers the home indicator, so the footer's bottom inset may slide under it.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {screen}
     </KeyboardAvoidingView>
   );

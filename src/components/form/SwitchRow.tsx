@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/lib/haptics';
 import { createStyles, fixedColors, useTheme } from '@/theme';
@@ -21,6 +21,11 @@ type SwitchRowProps = {
 export function SwitchRow({ label, description, icon, value, onChange, disabled }: SwitchRowProps) {
   const { colors, isLargeText } = useTheme();
   const styles = useStyles();
+  // iOS shows the state in the track, and Android in the thumb.
+  const activeColors = Platform.select<{ track: string; thumb: string }>({
+    ios: { track: colors.accent, thumb: colors.accentText },
+    default: { track: colors.accentMuted, thumb: colors.accent },
+  });
 
   function toggleValue() {
     playSelectionHaptic();
@@ -45,8 +50,8 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
         value={value}
         onValueChange={toggleValue}
         disabled={disabled}
-        trackColor={{ false: colors.inputBorder, true: colors.accent }}
-        thumbColor={fixedColors.white}
+        trackColor={{ false: colors.inputBorder, true: activeColors.track }}
+        thumbColor={value ? activeColors.thumb : fixedColors.white}
         ios_backgroundColor={colors.inputBorder}
         style={styles.control}
       />
@@ -65,5 +70,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  control: { alignSelf: 'center' },
+  control: { alignSelf: 'center', height: Platform.OS === 'ios' ? undefined : 26 },
 }));

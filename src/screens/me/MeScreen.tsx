@@ -6,14 +6,14 @@ import { MenuGroup } from '@/components/MenuGroup';
 import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
-
-import { SignOutRow } from './SignOutRow';
 
 export function MeScreen() {
   const viewer = useViewer();
   const { navigate } = useStackNavigation();
+  const confirmSignOut = useConfirmedSignOut();
 
   return (
     <Screen header={<Header title="Me" />}>
@@ -61,7 +61,7 @@ export function MeScreen() {
             onPress={() => navigate('Security')}
           />
           <MenuRow icon="contrast-outline" label="Appearance" onPress={() => navigate('Appearance')} />
-          <SignOutRow />
+          <MenuRow icon="log-out-outline" label="Sign out" onPress={confirmSignOut} />
         </MenuGroup>
 
         <MenuGroup title="Porchlight and your data">
