@@ -278,6 +278,17 @@ paths:
                 $ref: '#/components/schemas/OwnListing'
         default:
           $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteListing
+      tags: [listing]
+      description: Cancels the listing's pending requests and upcoming stays. It is refused during a stay.
+      parameters:
+        - $ref: '#/components/parameters/ListingId'
+      responses:
+        '204':
+          description: The listing and its photos are deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /map/markers:
     get:
       operationId: listMapMarkers
@@ -316,6 +327,21 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Bounds'
+        default:
+          $ref: '#/components/responses/Failure'
+  /listings/{listingId}/deletion-preview:
+    get:
+      operationId: getListingDeletionPreview
+      tags: [listing]
+      parameters:
+        - $ref: '#/components/parameters/ListingId'
+      responses:
+        '200':
+          description: The effect of deleting the listing now.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListingDeletionPreview'
         default:
           $ref: '#/components/responses/Failure'
   /listings/{listingId}/publish:
@@ -1120,6 +1146,7 @@ components:
         - listing_incomplete
         - listing_is_draft
         - listing_removed
+        - listing_has_stay_in_progress
         - image_too_large
         - unsupported_image_format
         - photo_not_attachable
@@ -1669,15 +1696,9 @@ components:
         placeId:
           $ref: '#/components/schemas/PlaceId'
         lat:
-          type: number
-          format: double
-          minimum: -90
-          maximum: 90
+          $ref: '#/components/schemas/Latitude'
         lng:
-          type: number
-          format: double
-          minimum: -180
-          maximum: 180
+          $ref: '#/components/schemas/Longitude'
         address:
           type: string
           maxLength: 300
@@ -1783,6 +1804,15 @@ components:
             $ref: '#/components/schemas/OwnListingSummary'
         nextCursor:
           type: string
+    ListingDeletionPreview:
+      type: object
+      required: [requests]
+      properties:
+        requests:
+          type: array
+          description: Deletion cancels these, or is refused if one is `inProgress`.
+          items:
+            $ref: '#/components/schemas/StayRequestSummary'
     HostingPreferences:
       type: object
       description: They apply to all of a host's listings.

@@ -35,6 +35,29 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/OwnListing' }
         default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteListing
+      tags: [listing]
+      description: Cancels the listing's pending requests and upcoming stays. It is refused during a stay.
+      parameters:
+        - $ref: '#/components/parameters/ListingId'
+      responses:
+        '204':
+          description: The listing and its photos are deleted.
+        default: { $ref: '#/components/responses/Failure' }
+  /listings/{listingId}/deletion-preview:
+    get:
+      operationId: getListingDeletionPreview
+      tags: [listing]
+      parameters:
+        - $ref: '#/components/parameters/ListingId'
+      responses:
+        '200':
+          description: The effect of deleting the listing now.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ListingDeletionPreview' }
+        default: { $ref: '#/components/responses/Failure' }
   /listings/{listingId}/publish:
     post:
       operationId: publishListing
@@ -114,7 +137,7 @@ paths:
 components:
   schemas:
     ErrorCode:
-      enum: [listing_incomplete, listing_is_draft, listing_removed]
+      enum: [listing_incomplete, listing_is_draft, listing_removed, listing_has_stay_in_progress]
     ListingStatus:
       type: string
       description: An admin sets `removed`, after which the host can only delete the listing.
@@ -151,8 +174,8 @@ components:
           uniqueItems: true
           items: { $ref: '#/components/schemas/MediaKey' }
         placeId: { $ref: '#/components/schemas/PlaceId' }
-        lat: { type: number, format: double, minimum: -90, maximum: 90 }
-        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
         address: { type: string, maxLength: 300 }
         arrivalInstructions: { type: string, maxLength: 2000 }
         checkInTime: { $ref: '#/components/schemas/CheckInTime' }
@@ -213,6 +236,14 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/OwnListingSummary' } }
         nextCursor: { type: string }
+    ListingDeletionPreview:
+      type: object
+      required: [requests]
+      properties:
+        requests:
+          type: array
+          description: Deletion cancels these, or is refused if one is `inProgress`.
+          items: { $ref: '#/components/schemas/StayRequestSummary' }
     HostingPreferences:
       type: object
       description: They apply to all of a host's listings.

@@ -3,10 +3,12 @@ package listing
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
 	"porchlight/internal/access"
+	"porchlight/internal/api"
 	"porchlight/internal/apperror"
 	"porchlight/internal/db"
 	"porchlight/internal/store"
@@ -15,6 +17,10 @@ import (
 // Handler implements the operations tagged listing.
 type Handler struct {
 	Store *store.Store
+	// ListOpenRequests returns a listing's pending requests and the stays that have not ended.
+	ListOpenRequests func(ctx context.Context, queries *db.Queries, listing db.Listing, now time.Time) ([]api.StayRequestSummary, error)
+	// CancelRequests cancels a listing's pending requests and upcoming stays.
+	CancelRequests func(ctx context.Context, tx *store.Tx, listing db.Listing) error
 }
 
 // changeOwnListing runs change in a transaction that has locked the viewer and their listing.

@@ -138,3 +138,17 @@ func TestSelectedTownStaysWhenPinIsWithin30Kilometres(t *testing.T) {
 
 	assert.Equal(t, "Lisbon", listing.Place.City)
 }
+
+func TestClosingEveryNightKeepsAcceptedStay(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	host, guest := app.CreateMember("Inês Carvalho"), app.CreateMember("Daniel Kim")
+	input := host.BuildListingInput()
+	listing := host.CreateListing(input)
+	stay := app.CreateAcceptedStay(host, guest, listing.ID, "2027-04-10", "2027-04-12")
+
+	input.Availability = nil
+	host.Put(buildPath(listing), input).RequireSuccess()
+
+	assert.Equal(t, api.RequestStatusAccepted, guest.GetStayRequest(stay.ID).Status)
+}

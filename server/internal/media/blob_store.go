@@ -61,9 +61,9 @@ func (s *BlobStore) OpenPhoto(ctx context.Context, key string, size api.MediaSiz
 func (s *BlobStore) writePhoto(ctx context.Context, key string, photo encodedPhoto) error {
 	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
 	defer cancel()
-	for size, content := range photo {
-		err := s.bucket.WriteAll(ctx, buildBlobName(key, size), content, &blob.WriterOptions{ContentType: "image/jpeg"})
-		if err != nil {
+	options := &blob.WriterOptions{ContentType: "image/jpeg"}
+	for _, variant := range variants {
+		if err := s.bucket.WriteAll(ctx, buildBlobName(key, variant.size), photo[variant.size], options); err != nil {
 			return fmt.Errorf("%w: %w", errBlobStoreUnavailable, err)
 		}
 	}

@@ -16,7 +16,11 @@ import (
 	"porchlight/internal/apperror"
 )
 
-const maxPixelCount = 25_000_000
+const (
+	maxPixelCount = 25_000_000
+	// The limit of JPEG, applied to PNG too, because scaling allocates in proportion to the edge.
+	maxEdgeLength = 65_535
+)
 
 // variant is one stored size of a photo.
 type variant struct {
@@ -78,8 +82,9 @@ func validateImageHeader(file []byte) (int64, error) {
 	if err != nil || pixelCount == 0 {
 		return 0, errUnsupportedFormat
 	}
-	if pixelCount > maxPixelCount {
-		message := fmt.Sprintf("image of %dx%d pixels exceeds %d pixels", header.Width, header.Height, maxPixelCount)
+	if pixelCount > maxPixelCount || max(header.Width, header.Height) > maxEdgeLength {
+		message := fmt.Sprintf("image of %dx%d pixels exceeds %d in total or %d on one edge",
+			header.Width, header.Height, maxPixelCount, maxEdgeLength)
 		return 0, apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeImageTooLarge, message)
 	}
 	return pixelCount, nil

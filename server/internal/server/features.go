@@ -74,7 +74,7 @@ func newFeatures(options Options) (*features, error) {
 		chatHandler:         &chat.Handler{Store: database, ListRequests: stay.ListSummariesBetween},
 		exploreHandler:      &explore.Handler{Store: database},
 		healthHandler:       &healthHandler{store: database},
-		listingHandler:      &listing.Handler{Store: database},
+		listingHandler:      newListingHandler(database),
 		mediaHandler:        &media.Handler{Store: database, Blobs: blobs},
 		memberHandler:       &member.Handler{Store: database},
 		moderationHandler:   &moderation.Handler{Store: database},

@@ -3,6 +3,7 @@ import type { ErrorMessages } from './types';
 export const listingsMessages = {
   blob_store_unavailable: 'Photos can’t be stored right now. Try again in a few minutes.',
   image_too_large: 'That photo is too large. Choose a smaller one.',
+  listing_has_stay_in_progress: 'A guest is staying now. You can delete this listing once they’ve left.',
   listing_incomplete: 'Add a photo, a description, house rules and the address before publishing.',
   listing_is_draft: 'This listing is still a draft, so there is nothing to pause.',
   listing_removed: 'An admin removed this listing, so it can’t be changed.',

@@ -59,7 +59,8 @@ SELECT
     id, status, title, photo_keys, place_type, capacity, city, rating_sum, review_count, created_at,
     requestable_nights(listings, @now::timestamptz)::datemultirange AS requestable_nights,
     (SELECT count(*) FROM stay_requests
-     WHERE listing_id = listings.id AND stay_requests.status = 'pending')::integer AS pending_request_count
+     WHERE listing_id = listings.id AND stay_requests.status = 'pending' AND expires_at > @now::timestamptz
+    )::integer AS pending_request_count
 FROM listings
 WHERE listings.host_id = @host_id AND (listings.created_at, listings.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY listings.created_at DESC, listings.id DESC
