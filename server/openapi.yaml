@@ -512,6 +512,103 @@ paths:
                 $ref: '#/components/schemas/Viewer'
         default:
           $ref: '#/components/responses/Failure'
+  /me/profile:
+    put:
+      operationId: updateProfile
+      tags: [member]
+      description: Replaces the caller's profile. An absent optional field is cleared.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInput'
+      responses:
+        '200':
+          description: The caller's own record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Viewer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /me/privacy:
+    patch:
+      operationId: updatePrivacySettings
+      tags: [member]
+      description: Changes the given settings only, so a device with stale values cannot undo another's change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrivacyInput'
+      responses:
+        '200':
+          description: The caller's own record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Viewer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /members:
+    get:
+      operationId: listMembers
+      tags: [member]
+      description: The directory, in name order.
+      parameters:
+        - name: q
+          in: query
+          description: |
+            Each word must begin a word of the name, organization, city or country, ignoring case and
+            accents. A hidden field never matches.
+          schema: {$ref: '#/components/schemas/MemberSearchText'}
+        - name: hosting
+          in: query
+          description: If true, only members who are hosting.
+          schema: {type: boolean}
+        - {name: cohort, in: query, schema: {type: string, maxLength: 200}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of members.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectoryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}:
+    get:
+      operationId: getMemberProfile
+      tags: [member]
+      parameters:
+        - $ref: '#/components/parameters/MemberId'
+      responses:
+        '200':
+          description: The profile with its listings and newest reviews.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberProfile'
+        default:
+          $ref: '#/components/responses/Failure'
+  /directory-summary:
+    get:
+      operationId: getDirectorySummary
+      tags: [member]
+      description: Counts the whole directory, so it is separate from the pages and searches.
+      responses:
+        '200':
+          description: The directory's totals and cohorts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectorySummary'
+        default:
+          $ref: '#/components/responses/Failure'
   /places:
     get:
       operationId: searchPlaces
@@ -743,6 +840,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Post'
+        default:
+          $ref: '#/components/responses/Failure'
+  /requests/{requestId}/reviews:
+    post:
+      operationId: createReview
+      tags: [review]
+      description: Reviews the other party of a completed request, once and within 30 days of its completion.
+      parameters:
+        - $ref: '#/components/parameters/RequestId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInput'
+      responses:
+        '201':
+          description: The review.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+        default:
+          $ref: '#/components/responses/Failure'
+  /listings/{listingId}/reviews:
+    get:
+      operationId: listListingReviews
+      tags: [review]
+      description: The reviews by the listing's guests, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ListingId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of reviews.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}/reviews:
+    get:
+      operationId: listMemberReviews
+      tags: [review]
+      description: The reviews by the member's guests and hosts, newest first.
+      parameters:
+        - $ref: '#/components/parameters/MemberId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of reviews.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewPage'
         default:
           $ref: '#/components/responses/Failure'
   /requests:
@@ -1155,6 +1310,9 @@ components:
         - post_ended
         - event_time_skipped
         - event_cancelled
+        - stay_not_completed
+        - review_window_closed
+        - already_reviewed
         - check_out_not_after_check_in
         - own_listing
         - listing_not_published
@@ -1867,6 +2025,112 @@ components:
       properties:
         key:
           $ref: '#/components/schemas/MediaKey'
+    ProfileInput:
+      type: object
+      additionalProperties: false
+      required: [name, bio, organization, showLocation, showOrganization, directoryVisible]
+      properties:
+        name:
+          $ref: '#/components/schemas/MemberName'
+        photoKey:
+          $ref: '#/components/schemas/MediaKey'
+        bio:
+          type: string
+          maxLength: 500
+        organization:
+          type: string
+          maxLength: 120
+        placeId:
+          $ref: '#/components/schemas/PlaceId'
+        linkedinUrl:
+          type: string
+          description: A page on linkedin.com, with or without a scheme, subdomain and query. Stored in canonical form.
+          maxLength: 500
+        showLocation:
+          type: boolean
+        showOrganization:
+          type: boolean
+        directoryVisible:
+          type: boolean
+    PrivacyInput:
+      type: object
+      additionalProperties: false
+      properties:
+        showLocation:
+          type: boolean
+        showOrganization:
+          type: boolean
+        directoryVisible:
+          type: boolean
+    MemberSearchText:
+      type: string
+      maxLength: 200
+    DirectoryEntry:
+      type: object
+      required: [id, member, hosting]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The member's ID.
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        hosting:
+          type: boolean
+          description: The member accepts guests and has a published listing.
+    DirectoryPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectoryEntry'
+        nextCursor:
+          type: string
+    DirectorySummary:
+      type: object
+      required: [memberCount, cityCount, cohorts]
+      properties:
+        memberCount:
+          type: integer
+        cityCount:
+          type: integer
+          description: Hidden cities are not counted.
+        cohorts:
+          type: array
+          items:
+            type: string
+          description: In descending order.
+    MemberProfile:
+      type: object
+      required: [member, hosting, bio, staysHosted, createdAt, listings, reviews]
+      properties:
+        member:
+          $ref: '#/components/schemas/MemberSummary'
+        hosting:
+          type: boolean
+        bio:
+          type: string
+        cohort:
+          type: string
+        linkedinUrl:
+          type: string
+        staysHosted:
+          type: integer
+        rating:
+          $ref: '#/components/schemas/Rating'
+        createdAt:
+          type: string
+          format: date-time
+        listings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListingSummary'
+        reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
     PostKind:
       type: string
       enum: [post, question, opportunity, event, travel]
@@ -2290,6 +2554,34 @@ components:
           type: string
           format: uuid
           description: Present for a chat message.
+    ReviewInput:
+      type: object
+      additionalProperties: false
+      required: [rating, text]
+      properties:
+        rating:
+          type: integer
+          minimum: 1
+          maximum: 5
+        text:
+          type: string
+          minLength: 10
+          maxLength: 1000
+    ReviewPage:
+      type: object
+      required: [subjectName, items]
+      properties:
+        subjectName:
+          type: string
+          description: The listing's title or the member's name.
+        rating:
+          $ref: '#/components/schemas/Rating'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        nextCursor:
+          type: string
     StayListing:
       type: object
       description: Absent from a request whose listing is deleted or hidden from the viewer.

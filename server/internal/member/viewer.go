@@ -8,6 +8,7 @@ import (
 	"porchlight/internal/access"
 	"porchlight/internal/api"
 	"porchlight/internal/db"
+	"porchlight/internal/gazetteer"
 )
 
 func (h *Handler) GetViewer(ctx context.Context, _ api.GetViewerRequestObject) (api.GetViewerResponseObject, error) {
@@ -34,6 +35,7 @@ func BuildViewer(ctx context.Context, queries *db.Queries, row db.Member) (api.V
 		PhotoKey:          row.PhotoKey,
 		Bio:               row.Bio,
 		Organization:      row.Organization,
+		Place:             findProfilePlace(row),
 		LinkedinURL:       row.LinkedinURL,
 		ShowLocation:      row.ShowLocation,
 		ShowOrganization:  row.ShowOrganization,
@@ -43,4 +45,15 @@ func BuildViewer(ctx context.Context, queries *db.Queries, row db.Member) (api.V
 		CreatedAt:         row.CreatedAt,
 		Community:         api.Community{Name: community.Name, Rules: community.Rules, ContactEmail: community.ContactEmail},
 	}, nil
+}
+
+func findProfilePlace(row db.Member) *api.Place {
+	if row.PlaceID == nil {
+		return nil
+	}
+	place, found := gazetteer.FindPlace(*row.PlaceID)
+	if !found {
+		return nil
+	}
+	return &place
 }
