@@ -1,6 +1,7 @@
 import { countMembers } from '../fixtures/server';
 import { seedAccounts } from './accounts';
 import { seedHosting } from './listings';
+import { seedStays } from './stays';
 
 /** Fills an empty development database through the API, with dates relative to today. */
 export default async function seedCommunity() {
@@ -8,5 +9,6 @@ export default async function seedCommunity() {
   console.log('Seeding the development database.');
 
   const sessions = await seedAccounts();
-  await seedHosting(sessions);
+  const listingIds = await seedHosting(sessions);
+  await seedStays(sessions, listingIds);
 }

@@ -3,7 +3,9 @@ type TimedPeriod = { start: string; end: string; timeZone: string };
 /** `YYYY-MM-DD` dates, both included. */
 type AllDayPeriod = { firstDate: string; lastDate: string };
 
-export type CalendarEvent = { title: string; location?: string; notes?: string } & (TimedPeriod | AllDayPeriod);
+export type CalendarEvent = { title: string; location?: string; notes?: string } & (
+  TimedPeriod | AllDayPeriod
+);
 
 /** Android does not report whether the event was saved, so its result is always `closed`. */
 export type CalendarResult = 'saved' | 'closed' | 'denied';
