@@ -39,8 +39,13 @@ var (
 	errEmailNotSent = apperror.New(http.StatusServiceUnavailable, api.ErrorCodeEmailNotSent, "email could not be sent")
 )
 
+// codePurpose is part of a code's HMAC, so a code works only for what its email says.
+type codePurpose string
+
+const signInPurpose codePurpose = "email_code"
+
 // sendCode emails the message with a new code. It sends directly because a queued job would store the code.
-func (h *Handler) sendCode(ctx context.Context, message mail.Message) error {
+func (h *Handler) sendCode(ctx context.Context, purpose codePurpose, message mail.Message) error {
 	message.Code = fmt.Sprintf("%06d", lo.Must(rand.Int(rand.Reader, big.NewInt(1_000_000))))
 
 	var codeID int64
@@ -53,7 +58,7 @@ func (h *Handler) sendCode(ctx context.Context, message mail.Message) error {
 			return err
 		}
 		codeID, err = tx.CreateEmailCode(ctx, db.CreateEmailCodeParams{
-			EmailHMAC: emailHMAC, CodeHMAC: h.hashCode(message.To, message.Code), Now: tx.Now,
+			EmailHMAC: emailHMAC, CodeHMAC: h.hashCode(purpose, message.To, message.Code), Now: tx.Now,
 		})
 		return err
 	})
@@ -74,8 +79,8 @@ func (h *Handler) sendCode(ctx context.Context, message mail.Message) error {
 }
 
 // redeemCode runs onVerified in the transaction that consumes the address's codes.
-func (h *Handler) redeemCode(ctx context.Context, email, code string, onVerified func(tx *store.Tx) error) error {
-	codeHMAC := h.hashCode(email, strings.Join(strings.Fields(code), ""))
+func (h *Handler) redeemCode(ctx context.Context, purpose codePurpose, email, code string, onVerified func(tx *store.Tx) error) error {
+	codeHMAC := h.hashCode(purpose, email, strings.Join(strings.Fields(code), ""))
 
 	var isValid bool
 	err := h.Store.Transact(ctx, func(tx *store.Tx) error {
@@ -107,8 +112,8 @@ func (h *Handler) redeemCode(ctx context.Context, email, code string, onVerified
 	return err
 }
 
-func (h *Handler) hashCode(email, code string) []byte {
-	return h.Secret.ComputeHMAC("email_code", email, code)
+func (h *Handler) hashCode(purpose codePurpose, email, code string) []byte {
+	return h.Secret.ComputeHMAC(string(purpose), email, code)
 }
 
 // lockVerification locks the address's row and returns its key, unless the address has too many failures.

@@ -8,7 +8,8 @@ import (
 
 // Handler implements the operations tagged auth.
 type Handler struct {
-	Store  *store.Store
-	Mailer mail.Mailer
-	Secret Secret
+	Store        *store.Store
+	Mailer       mail.Mailer
+	Secret       Secret
+	RelyingParty *RelyingParty
 }

@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"porchlight/internal/access"
@@ -17,7 +16,6 @@ import (
 	"porchlight/internal/apperror"
 	"porchlight/internal/db"
 	"porchlight/internal/member"
-	"porchlight/internal/realtime"
 	"porchlight/internal/store"
 )
 
@@ -63,25 +61,6 @@ func (h *Handler) Authenticate(ctx context.Context, token string) (access.Viewer
 		err = h.Store.TouchSession(ctx, db.TouchSessionParams{ID: session.ID, Now: now})
 	}
 	return access.Viewer{ID: session.MemberID, SessionID: session.ID, Status: session.Status, Role: session.Role}, err
-}
-
-// RevokeSessions signs a member out on every device and closes their sockets.
-func RevokeSessions(ctx context.Context, tx *store.Tx, memberID uuid.UUID) error {
-	if err := tx.DeleteMemberSessions(ctx, memberID); err != nil {
-		return err
-	}
-	return realtime.PublishRevocation(ctx, tx, memberID)
-}
-
-func (h *Handler) DeleteCurrentSession(ctx context.Context, _ api.DeleteCurrentSessionRequestObject) (api.DeleteCurrentSessionResponseObject, error) {
-	viewer := access.GetViewer(ctx)
-	err := h.Store.Transact(ctx, func(tx *store.Tx) error {
-		if err := tx.DeleteSession(ctx, viewer.SessionID); err != nil {
-			return err
-		}
-		return realtime.PublishRevocation(ctx, tx, viewer.ID)
-	})
-	return api.DeleteCurrentSession204Response{}, err
 }
 
 func hashToken(token string) []byte {

@@ -16,7 +16,7 @@ func (h *Handler) SendSignInCode(ctx context.Context, request api.SendSignInCode
 	if err != nil {
 		return nil, err
 	}
-	err = h.sendCode(ctx, mail.Message{
+	err = h.sendCode(ctx, signInPurpose, mail.Message{
 		To:         email,
 		Subject:    "Your Porchlight sign-in code",
 		Paragraphs: []string{"Enter this code in the app to sign in. It works once, for the next 10 minutes."},
@@ -31,7 +31,7 @@ func (h *Handler) CreateSession(ctx context.Context, request api.CreateSessionRe
 		return nil, err
 	}
 	var session api.NewSession
-	err = h.redeemCode(ctx, email, request.Body.Code, func(tx *store.Tx) error {
+	err = h.redeemCode(ctx, signInPurpose, email, request.Body.Code, func(tx *store.Tx) error {
 		account, err := tx.FindOrCreateMember(ctx, db.FindOrCreateMemberParams{Email: email, Now: tx.Now})
 		if err != nil {
 			return err

@@ -17,6 +17,13 @@ type Database struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 }
 
+// PhoneApp identifies the builds of the app that may use this server's passkeys.
+type PhoneApp struct {
+	Identifier              string   `env:"APP_IDENTIFIER" envDefault:"org.porchlight.app"`
+	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
+}
+
 // Config is the configuration of the serve subcommand. docs/deployment.md describes each variable.
 type Config struct {
 	Database
@@ -26,6 +33,8 @@ type Config struct {
 	SMTPURL       string  `env:"SMTP_URL,notEmpty"`
 	MailFrom      string  `env:"MAIL_FROM,notEmpty"`
 	BlobStoreURL  string  `env:"BLOB_STORE_URL,notEmpty"`
+
+	PhoneApp PhoneApp
 
 	MetricsAddress       string     `env:"METRICS_ADDRESS"`
 	TrustedProxies       []string   `env:"TRUSTED_PROXIES"`

@@ -67,10 +67,14 @@ func newFeatures(options Options) (*features, error) {
 	if err != nil {
 		return nil, err
 	}
+	relyingParty, err := auth.NewRelyingParty(options.Config.PublicURL, options.Config.PhoneApp)
+	if err != nil {
+		return nil, err
+	}
 	return &features{
 		accountHandler:      &account.Handler{Store: database, Secret: secret},
 		admissionHandler:    &admission.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
-		authHandler:         &auth.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
+		authHandler:         &auth.Handler{Store: database, Mailer: options.Mailer, Secret: secret, RelyingParty: relyingParty},
 		chatHandler:         &chat.Handler{Store: database, ListRequests: stay.ListSummariesBetween},
 		exploreHandler:      &explore.Handler{Store: database},
 		healthHandler:       &healthHandler{store: database},

@@ -48,11 +48,37 @@ WHERE sessions.token_hash = @token_hash AND sessions.last_used_at > @idle_cutoff
 -- name: TouchSession :exec
 UPDATE sessions SET last_used_at = @now WHERE id = @id;
 
--- name: DeleteSession :exec
-DELETE FROM sessions WHERE id = @id;
+-- name: ListActiveSessions :many
+SELECT id, device_name, created_at, last_used_at FROM sessions
+WHERE member_id = @member_id AND last_used_at > @idle_cutoff
+ORDER BY id = @current_id::uuid DESC, last_used_at DESC
+LIMIT 50;
+
+-- name: DeleteSession :one
+DELETE FROM sessions WHERE id = @id AND member_id = @member_id RETURNING id;
+
+-- name: DeleteOtherSessions :exec
+DELETE FROM sessions WHERE member_id = @member_id AND id <> @current_id;
 
 -- name: DeleteMemberSessions :exec
 DELETE FROM sessions WHERE member_id = @member_id;
 
 -- name: DeleteIdleSessions :exec
 DELETE FROM sessions WHERE last_used_at <= @idle_cutoff;
+
+-- name: SetMemberEmail :one
+UPDATE members SET email = @email::text WHERE id = @id RETURNING *;
+
+-- name: CreateEmailChangeNotice :one
+INSERT INTO email_change_notices (member_id, previous_email, new_email)
+VALUES (@member_id, @previous_email, @new_email)
+RETURNING id;
+
+-- name: GetEmailChangeNotice :one
+SELECT * FROM email_change_notices WHERE id = @id;
+
+-- name: DeleteEmailChangeNotice :exec
+DELETE FROM email_change_notices WHERE id = @id;
+
+-- name: DeleteMemberEmailChangeNotices :exec
+DELETE FROM email_change_notices WHERE member_id = @member_id;
