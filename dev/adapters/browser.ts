@@ -1,4 +1,5 @@
 import type { Adapters } from '@/platform';
+import { location } from '@/platform/native/location';
 import { passkeys } from '@/platform/native/passkeys';
 import { createPhotosAdapter } from '@/platform/native/photos';
 
@@ -7,6 +8,7 @@ import { fakeDisplay } from './fake-display';
 import { fakeSecureStorage } from './fake-secure-storage';
 import { fakeSharing } from './fake-sharing';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeMapView } from './map/FakeMapView';
 
 /** Stand-ins for the native modules that do not work in a browser. */
 export const adapters: Adapters = {
@@ -14,6 +16,8 @@ export const adapters: Adapters = {
   crashReports: { recordError: (error) => console.error('Crash report:', error) },
   datePicker: { Modal: FakeDatePicker },
   display: fakeDisplay,
+  location,
+  map: { isAvailable: true, View: FakeMapView },
   passkeys,
   photos: createPhotosAdapter(async (uri) => (await fetch(uri)).blob()),
   secureStorage: fakeSecureStorage,

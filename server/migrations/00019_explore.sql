@@ -16,6 +16,14 @@ LANGUAGE sql STABLE AS $$
     WHERE first_failed_stay_rule(listing, check_in, check_out, guests, now) IS NULL
 $$;
 
+-- The other members who live within 25 km of a centre, are in the directory and show their city.
+CREATE FUNCTION nearby_members(viewer_id uuid, center_lat float8, center_lng float8) RETURNS SETOF members
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM visible_members(viewer_id)
+    WHERE id <> viewer_id AND directory_visible AND show_location
+      AND is_nearby(city_lat, city_lng, center_lat, center_lng)
+$$;
+
 CREATE INDEX listings_newest_idx ON listings (created_at, id, approx_lat) WHERE status = 'published';
 CREATE INDEX listings_approx_point_idx ON listings (approx_lat, approx_lng) WHERE status = 'published';
 CREATE INDEX members_city_point_idx ON members (city_lat, city_lng) WHERE status = 'approved';

@@ -121,7 +121,17 @@ components:
         - $ref: '#/components/schemas/ListingSummary'
         - type: object
           required:
-            [photoKeys, description, rules, availableNights, earliestCheckIn, maxNights, hostNote, staysHosted, reviews]
+            [
+              photoKeys,
+              description,
+              rules,
+              availableNights,
+              earliestCheckIn,
+              maxNights,
+              hostNote,
+              staysHosted,
+              reviews,
+            ]
           properties:
             photoKeys: { type: array, items: { type: string } }
             description: { type: string }

@@ -7,7 +7,13 @@ paths:
         Searches the gazetteer's cities, towns and districts. The query may name a region, a country
         or a street beside the town, and its last word may be incomplete.
       parameters:
-        - { name: q, in: query, required: true, allowEmptyValue: true, schema: { type: string, maxLength: 300 } }
+        - {
+            name: q,
+            in: query,
+            required: true,
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 300 },
+          }
       responses:
         '200':
           description: At most 8 entries, most relevant first.

@@ -2,6 +2,8 @@ import type { CalendarAdapter } from './calendar';
 import type { CrashReportsAdapter } from './crash-reports';
 import type { DatePickerAdapter } from './date-picker';
 import type { DisplayAdapter } from './display';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 import type { PasskeysAdapter } from './passkeys';
 import type { PhotosAdapter } from './photos';
 import type { SecureStorageAdapter } from './secure-storage';
@@ -14,6 +16,8 @@ export interface Adapters {
   crashReports: CrashReportsAdapter;
   datePicker: DatePickerAdapter;
   display: DisplayAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
   passkeys: PasskeysAdapter;
   photos: PhotosAdapter;
   secureStorage: SecureStorageAdapter;

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/platform';
 
 import { createFakeSecureStorage } from './fake-secure-storage';
+import { FakeMapView } from './FakeMapView';
 
 /** Inert adapters whose calls a test can inspect. */
 export function createFakeAdapters(): Adapters {
@@ -9,6 +10,12 @@ export function createFakeAdapters(): Adapters {
     crashReports: { recordError: jest.fn() },
     datePicker: { Modal: () => null },
     display: { useFontScale: () => 1 },
+    location: {
+      isPermissionDenied: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => false),
+      getPosition: jest.fn(),
+    },
+    map: { isAvailable: true, View: FakeMapView },
     passkeys: { isSupported: () => true, createCredential: jest.fn(), getCredential: jest.fn() },
     photos: {
       pickPhotos: jest.fn(async () => ({ isAccessDenied: false, uris: ['file:///photo.heic'] })),

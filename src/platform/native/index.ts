@@ -3,6 +3,8 @@ import { calendar } from './calendar';
 import { createCrashReports } from './crash-reports';
 import { datePicker } from './date-picker';
 import { display } from './display';
+import { location } from './location';
+import { map } from './map';
 import { passkeys } from './passkeys';
 import { photos } from './photos';
 import { secureStorage } from './secure-storage';
@@ -14,6 +16,8 @@ export const nativeAdapters: Adapters = {
   crashReports: createCrashReports(),
   datePicker,
   display,
+  location,
+  map,
   passkeys,
   photos,
   secureStorage,

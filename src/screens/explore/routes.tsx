@@ -1,4 +1,6 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { Stack, type RoutePaths } from '@/navigation/stack';
+
+import { ListingDetailScreen } from './ListingDetailScreen';
 
 export type ExploreParams = {
   ListingDetail: { listingId: string };
@@ -8,4 +10,4 @@ export const explorePaths: RoutePaths<ExploreParams> = {
   ListingDetail: 'listings/:listingId',
 };
 
-export const exploreScreens = <></>;
+export const exploreScreens = <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />;

@@ -51,10 +51,7 @@ WHERE listing.approx_lat BETWEEN @south::float8 AND @north::float8
 GROUP BY floor(listing.approx_lat / @cell_height::float8), floor(listing.approx_lng / @cell_width::float8);
 
 -- name: CountNearbyMembers :one
-SELECT count(*)::integer
-FROM visible_members(@viewer_id::uuid) AS member
-WHERE member.id <> @viewer_id::uuid AND member.directory_visible AND member.show_location
-  AND is_nearby(member.city_lat, member.city_lng, @center_lat::float8, @center_lng::float8);
+SELECT count(*)::integer FROM nearby_members(@viewer_id::uuid, @center_lat::float8, @center_lng::float8);
 
 -- name: GetListingDetail :one
 SELECT listing.id, listing.status, listing.title, listing.description, listing.rules, listing.photo_keys,

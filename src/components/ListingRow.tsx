@@ -1,0 +1,45 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ListingSummary } from '@/api/generated';
+import { useOpenListing } from '@/hooks/use-open-listing';
+import { joinDetails } from '@/lib/format';
+import { placeTypes } from '@/lib/place-types';
+import { createStyles, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { AvailabilityTag } from './AvailabilityTag';
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+import { MediaImage } from './MediaImage';
+import { RatingLabel } from './RatingLabel';
+
+/** The compact form of `ListingCard`. With large text it omits the photo, to leave the text its width. */
+export function ListingRow({ listing, style }: { listing: ListingSummary; style?: StyleProp<ViewStyle> }) {
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+  const openListing = useOpenListing();
+  return (
+    <Card padding="sm" onPress={() => openListing(listing)} style={[styles.card, style]}>
+      {!isLargeText && <MediaImage mediaKey={listing.photoKey} size="small" style={styles.photo} />}
+      <Column fill gap="xs" justify="center" style={styles.details}>
+        <AppText variant="row" numberOfLines={2}>
+          {listing.title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          {joinDetails(listing.city, placeTypes[listing.placeType].label, `Sleeps ${listing.capacity}`)}
+        </AppText>
+        <Row wrap style={styles.tags}>
+          <AvailabilityTag nights={listing.nextAvailable} />
+          <RatingLabel rating={listing.rating} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  card: { flexDirection: 'row', gap: spacing.sm },
+  photo: { width: 88, minHeight: 92, borderRadius: radii.photo },
+  details: { paddingLeft: spacing.xs },
+  tags: { columnGap: spacing.sm, rowGap: spacing.xs },
+}));

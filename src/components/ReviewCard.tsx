@@ -1,0 +1,67 @@
+import type { Review } from '@/api/generated';
+import { formatMonth, joinDetails } from '@/lib/format';
+import { useStackNavigation } from '@/navigation/stack';
+import { useViewer } from '@/stores/session';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { MemberRow } from './MemberRow';
+import { showActionSheet } from './overlay';
+
+const STAR_VALUES = [1, 2, 3, 4, 5];
+const roleLabels = { guest: 'Guest', host: 'Host' };
+
+export function ReviewCard({ review }: { review: Review }) {
+  const navigation = useStackNavigation();
+  const { author } = review;
+  const isOwnReview = useViewer().id === author.id;
+
+  function showMenu() {
+    showActionSheet([
+      {
+        label: 'Report review',
+        icon: 'flag-outline',
+        onPress: () => navigation.navigate('Report', { targetType: 'review', targetId: review.id }),
+      },
+    ]);
+  }
+
+  return (
+    <Card>
+      <Column gap="sm">
+        <MemberRow
+          member={author}
+          subtitle={joinDetails(roleLabels[review.authorRole], formatMonth(review.createdAt))}
+          onPress={
+            author.deleted ? undefined : () => navigation.push('MemberProfile', { memberId: author.id })
+          }
+          trailing={
+            !isOwnReview && (
+              <IconButton
+                variant="plain"
+                icon="ellipsis-horizontal"
+                label="Review options"
+                onPress={showMenu}
+              />
+            )
+          }
+        />
+        <Row accessible role="img" aria-label={`Rated ${review.rating} out of 5`} gap="xxs">
+          {STAR_VALUES.map((value) => (
+            <Icon
+              key={value}
+              inline
+              name={value <= review.rating ? 'star' : 'star-outline'}
+              size={15}
+              color="star"
+            />
+          ))}
+        </Row>
+        <AppText align="auto">{review.text}</AppText>
+      </Column>
+    </Card>
+  );
+}

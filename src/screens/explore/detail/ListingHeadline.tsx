@@ -1,0 +1,33 @@
+import type { ListingSummary } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Layout';
+import { RatingLabel } from '@/components/RatingLabel';
+import { Tag } from '@/components/Tag';
+import { formatCount } from '@/lib/format';
+import { placeTypes } from '@/lib/place-types';
+
+export function ListingHeadline({ listing, maxNights }: { listing: ListingSummary; maxNights?: number }) {
+  const { label, icon } = placeTypes[listing.placeType];
+  return (
+    <>
+      <Column gap="xs">
+        <AppText role="heading" variant="title">
+          {listing.title}
+        </AppText>
+        <Row wrap gap="xs">
+          <AppText variant="secondary" color="textMuted">
+            {listing.city}, {listing.country} ·
+          </AppText>
+          <RatingLabel showCount rating={listing.rating} />
+        </Row>
+      </Column>
+      <Row wrap gap="xs">
+        <Tag icon={icon} label={label} />
+        <Tag icon="people-outline" label={`Sleeps ${listing.capacity}`} />
+        {maxNights !== undefined && (
+          <Tag icon="moon-outline" label={`Up to ${formatCount(maxNights, 'night')}`} />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { QueryContent } from '@/components/QueryContent';
+import { SkeletonBlock } from '@/components/Skeleton';
+import { setExploreFilters, useExploreFilters } from '@/stores/explore';
+
+import { ListingMap } from './ListingMap';
+import { useMapCamera } from './use-map-camera';
+
+export function ExploreMap() {
+  const searchedPlace = useExploreFilters((filters) => filters.place);
+  const { camera, setCamera, showAllListings, allListingsQuery } = useMapCamera(searchedPlace);
+
+  function clearSearch() {
+    setExploreFilters({});
+    void showAllListings();
+  }
+
+  return (
+    <QueryContent
+      query={{ ...allListingsQuery, data: camera }}
+      skeleton={<SkeletonBlock aspectRatio={2 / 3} radius="card" />}
+    >
+      {(bounds) => <ListingMap camera={bounds} onCameraChange={setCamera} onShowAll={clearSearch} />}
+    </QueryContent>
+  );
+}

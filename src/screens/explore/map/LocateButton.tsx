@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { confirmAction, showToast } from '@/components/overlay';
+import type { Point } from '@/lib/geo';
+import { useAdapters } from '@/platform';
+
+export function LocateButton({ onLocate }: { onLocate: (position: Point) => void }) {
+  const { location, settings } = useAdapters();
+
+  async function offerSettings() {
+    const isConfirmed = await confirmAction({
+      title: 'Location is off for Porchlight',
+      message: 'Allow it in Settings to see the stays around you. Other members never see where you are.',
+      confirmLabel: 'Open Settings',
+    });
+    if (isConfirmed) await settings.openSettings();
+  }
+
+  async function locateDevice() {
+    try {
+      if (await location.requestPermission()) onLocate(await location.getPosition());
+      else await offerSettings();
+    } catch {
+      showToast('We couldn’t find you. Check that location services are on.', 'error');
+    }
+  }
+
+  return (
+    <IconButton
+      variant="floating"
+      icon="locate"
+      label="Show my location"
+      onPress={locateDevice}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-end' } });

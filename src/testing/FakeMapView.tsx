@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { Pressable } from 'react-native';
+
+import type { MapViewProps } from '@/platform/map';
+
+/** Shows exactly the bounds that it is given, and each marker as a button. */
+export function FakeMapView({ ref, initialBounds, markers, onBoundsChange }: MapViewProps) {
+  const [bounds, setBounds] = useState(initialBounds);
+  useImperativeHandle(ref, () => ({ fitBounds: setBounds, changeZoom: jest.fn() }));
+
+  const reportBounds = useEffectEvent(() => onBoundsChange?.(bounds));
+  useEffect(() => reportBounds(), [bounds]);
+
+  return markers.map(({ key, label, onPress }) => (
+    <Pressable key={key} role="button" aria-label={label} onPress={onPress} />
+  ));
+}
