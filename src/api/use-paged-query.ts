@@ -13,7 +13,7 @@ export interface Page<Item> {
 
 type PagedQueryOptions<Data, Failure, Key extends QueryKey, PageParam> = Omit<
   UseInfiniteQueryOptions<Data, Failure, InfiniteData<Data>, Key, PageParam>,
-  'initialPageParam' | 'getNextPageParam'
+  'initialPageParam' | 'getNextPageParam' | 'select'
 >;
 
 /** Runs generated `…InfiniteOptions` over keyset pages, and adds the flat `items` and `loadMore`. */
