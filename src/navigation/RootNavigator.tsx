@@ -1,10 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
 import type { Viewer } from '@/api/generated';
 import { accountScreens } from '@/screens/account/routes';
 import { adminScreens } from '@/screens/admin/routes';
 import { admissionScreens } from '@/screens/admission/routes';
+import { PasskeyOffer } from '@/screens/auth/passkeys/PasskeyOffer';
 import { authScreens, signInScreens, unapprovedScreens } from '@/screens/auth/routes';
 import { chatScreens } from '@/screens/chat/routes';
 import { communityScreens } from '@/screens/community/routes';
@@ -18,6 +20,7 @@ import { reviewsScreens } from '@/screens/reviews/routes';
 import { staysScreens } from '@/screens/stays/routes';
 import { travelScreens } from '@/screens/travel/routes';
 import { ViewerContext } from '@/stores/session/viewer';
+import { useNavigationTheme } from '@/theme';
 
 import { buildLinking } from './linking';
 import { MemberServices } from './MemberServices';
@@ -64,18 +67,26 @@ function getAccessLevel(viewer: Viewer | undefined): keyof typeof screensByAcces
 export function RootNavigator({ viewer }: { viewer?: Viewer }) {
   const [isReady, setIsReady] = useState(false);
   const accessLevel = getAccessLevel(viewer);
+  const theme = useNavigationTheme();
+
+  function handleReady() {
+    setIsReady(true);
+    SplashScreen.hide();
+  }
 
   return (
     <ViewerContext value={viewer}>
       <NavigationContainer
         ref={navigationRef}
         linking={buildLinking(accessLevel === 'unapproved' ? 'MemberStatus' : 'Tabs')}
-        onReady={() => setIsReady(true)}
+        theme={theme}
+        onReady={handleReady}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Group navigationKey={accessLevel}>{screensByAccess[accessLevel]}</Stack.Group>
         </Stack.Navigator>
         {isReady && accessLevel === 'approved' && <MemberServices />}
+        {accessLevel === 'approved' && <PasskeyOffer />}
       </NavigationContainer>
     </ViewerContext>
   );

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { MenuGroup } from '@/components/MenuGroup';
+import { MenuRow } from '@/components/MenuRow';
+import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
+import { useViewer } from '@/stores/session';
+
+export function AccountLinks() {
+  const { navigate } = useNavigation();
+  const { email } = useViewer();
+  const signOut = useConfirmedSignOut();
+
+  return (
+    <MenuGroup title="Your account" footnote={`Signed in as ${email}`}>
+      <MenuRow icon="log-out-outline" label="Sign out" trailing={null} onPress={signOut} />
+      <MenuRow icon="download-outline" label="Export my data" onPress={() => navigate('ExportData')} />
+      <MenuRow
+        destructive
+        icon="trash-outline"
+        label="Delete account"
+        onPress={() => navigate('DeleteAccount')}
+      />
+    </MenuGroup>
+  );
+}

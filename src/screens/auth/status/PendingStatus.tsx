@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/api';
+import { getViewer } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SubmitButton } from '@/components/form';
+import { IconButton } from '@/components/IconButton';
+import { Column } from '@/components/Layout';
+import { MemberRow } from '@/components/MemberRow';
+import { showToast } from '@/components/overlay';
+import { formatTimeAgo } from '@/lib/format';
+import { setViewer, useViewer } from '@/stores/session';
+
+import { StatusCard } from './StatusCard';
+
+export function PendingStatus({ appliedAt }: { appliedAt: string }) {
+  const { navigate } = useNavigation();
+  const { id, name, organization, applicationReason } = useViewer();
+  const statusCheck = useMutation({
+    mutationFn: () => getViewer(),
+    onSuccess({ data: viewer }) {
+      setViewer(viewer);
+      if (viewer.status === 'pending') showToast('No decision yet. We’ll email you.', 'info');
+    },
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+
+  return (
+    <Column gap="md">
+      <StatusCard
+        icon="hourglass-outline"
+        tone="warning"
+        title="Waiting for approval"
+        message="An admin reads every application. We’ll email you as soon as there’s a decision."
+      >
+        <SubmitButton
+          compact
+          variant="outline"
+          icon="refresh"
+          label="Check again"
+          busy={statusCheck.isPending}
+          onPress={() => statusCheck.mutate()}
+        />
+      </StatusCard>
+      <Card>
+        <Column gap="md">
+          <MemberRow
+            member={{ id, name, deleted: false }}
+            subtitle={`${organization} · applied ${formatTimeAgo(appliedAt)}`}
+            trailing={
+              <IconButton
+                icon="create-outline"
+                label="Edit application"
+                onPress={() => navigate('EditApplication')}
+              />
+            }
+          />
+          <Card variant="muted">
+            <AppText>{applicationReason}</AppText>
+          </Card>
+        </Column>
+      </Card>
+    </Column>
+  );
+}
