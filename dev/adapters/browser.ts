@@ -2,6 +2,7 @@ import type { Adapters } from '@/platform';
 import { location } from '@/platform/native/location';
 import { passkeys } from '@/platform/native/passkeys';
 import { createPhotosAdapter } from '@/platform/native/photos';
+import { socket } from '@/platform/native/socket';
 
 import { fakeCalendar } from './fake-calendar';
 import { fakeDisplay } from './fake-display';
@@ -23,4 +24,5 @@ export const adapters: Adapters = {
   secureStorage: fakeSecureStorage,
   settings: { openSettings: async () => console.info('A phone opens the system Settings here.') },
   sharing: fakeSharing,
+  socket,
 };

@@ -1,5 +1,6 @@
 import { countMembers } from '../fixtures/server';
 import { seedAccounts } from './accounts';
+import { seedChat } from './chat';
 import { seedHosting } from './listings';
 import { seedStays } from './stays';
 
@@ -11,4 +12,5 @@ export default async function seedCommunity() {
   const sessions = await seedAccounts();
   const listingIds = await seedHosting(sessions);
   await seedStays(sessions, listingIds);
+  await seedChat(sessions);
 }

@@ -9,6 +9,7 @@ import type { PhotosAdapter } from './photos';
 import type { SecureStorageAdapter } from './secure-storage';
 import type { SettingsAdapter } from './settings';
 import type { SharingAdapter } from './sharing';
+import type { SocketAdapter } from './socket';
 
 /** Everything that the app needs from native modules. The entry point supplies the implementations. */
 export interface Adapters {
@@ -23,4 +24,5 @@ export interface Adapters {
   secureStorage: SecureStorageAdapter;
   settings: SettingsAdapter;
   sharing: SharingAdapter;
+  socket: SocketAdapter;
 }

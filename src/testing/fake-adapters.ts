@@ -1,6 +1,7 @@
 import type { Adapters } from '@/platform';
 
 import { createFakeSecureStorage } from './fake-secure-storage';
+import { FakeSocket } from './fake-socket';
 import { FakeMapView } from './FakeMapView';
 
 /** Inert adapters whose calls a test can inspect. */
@@ -24,5 +25,6 @@ export function createFakeAdapters(): Adapters {
     secureStorage: createFakeSecureStorage(),
     settings: { openSettings: jest.fn() },
     sharing: { shareDownload: jest.fn(), deleteDownloads: jest.fn() },
+    socket: new FakeSocket(),
   };
 }

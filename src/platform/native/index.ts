@@ -10,6 +10,7 @@ import { photos } from './photos';
 import { secureStorage } from './secure-storage';
 import { settings } from './settings';
 import { sharing } from './sharing';
+import { socket } from './socket';
 
 export const nativeAdapters: Adapters = {
   calendar,
@@ -23,4 +24,5 @@ export const nativeAdapters: Adapters = {
   secureStorage,
   settings,
   sharing,
+  socket,
 };

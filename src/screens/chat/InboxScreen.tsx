@@ -1,5 +1,34 @@
-import { Text } from 'react-native';
+import { usePagedQuery } from '@/api';
+import { listThreadsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { formatCount } from '@/lib/format';
+import { useStackNavigation } from '@/navigation/stack';
+
+import { ThreadRow } from './ThreadRow';
 
 export function InboxScreen() {
-  return <Text role="heading">Inbox</Text>;
+  const navigation = useStackNavigation();
+  const threads = usePagedQuery({ ...listThreadsInfiniteOptions(), select: undefined });
+  const unreadCount = threads.data?.pages[0]?.unreadCount;
+  const subtitle = unreadCount ? formatCount(unreadCount, 'unread message') : 'Your conversations';
+
+  return (
+    <Screen header={<Header title="Inbox" subtitle={subtitle} />}>
+      <PagedList
+        query={threads}
+        renderItem={({ item }) => <ThreadRow thread={item} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No messages yet"
+            message="Say hello to a fellow, or request a stay. Your conversations will be here."
+            action={{ label: 'Find fellows', onPress: () => navigation.popTo('Tabs', { screen: 'Fellows' }) }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

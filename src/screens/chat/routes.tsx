@@ -1,4 +1,6 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { ChatScreen } from './ChatScreen';
 
 export type ChatParams = {
   Chat: { memberId: string };
@@ -8,4 +10,6 @@ export const chatPaths: RoutePaths<ChatParams> = {
   Chat: 'chat/:memberId',
 };
 
-export const chatScreens = <></>;
+export const chatScreens = (
+  <Stack.Screen name="Chat" component={ChatScreen} getId={({ params }) => params.memberId} />
+);

@@ -1,0 +1,4 @@
+export { subscribeToFrame } from './frame-events';
+export { refreshQueries } from './refresh-queries';
+export { useRequestUpdates } from './use-request-updates';
+export { useSocket } from './use-socket';
