@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"image"
 	"image/color"
+	"io"
 	"net/http"
 
 	"github.com/kovidgoyal/imaging"
@@ -20,6 +21,8 @@ const (
 	maxPixelCount = 25_000_000
 	// The limit of JPEG, applied to PNG too, because scaling allocates in proportion to the edge.
 	maxEdgeLength = 65_535
+	// One camera original, or five photos as the app sends them. A larger image is decoded alone.
+	maxConcurrentPixelCount = 16_000_000
 )
 
 // variant is one stored size of a photo.
@@ -29,36 +32,37 @@ type variant struct {
 	targetBytes int
 }
 
-// variants is ordered from the largest, because each is scaled from the one before it. Three cards,
-// each with a medium photo and a small avatar, stay under 300 KB.
+// variants is ordered from the largest, because each is scaled from the one before it. The targets
+// keep three cards, each with a medium photo and a small avatar, under 300 KB.
 var variants = []variant{
 	{size: api.MediaSizeLarge, longEdge: 2048, targetBytes: 1_000_000},
 	{size: api.MediaSizeMedium, longEdge: 960, targetBytes: 85_000},
 	{size: api.MediaSizeSmall, longEdge: 320, targetBytes: 14_000},
 }
 
-var jpegQualities = []int{82, 72, 62, 52, 42}
+var jpegQualities = []int{82, 72, 62, 52, 42, 32}
 
 // encodedPhoto holds the JPEG bytes of every variant.
 type encodedPhoto map[api.MediaSize][]byte
 
 // decodeSemaphore bounds the pixels being decoded at once, and with them the memory of the process.
-var decodeSemaphore = semaphore.NewWeighted(maxPixelCount)
+var decodeSemaphore = semaphore.NewWeighted(maxConcurrentPixelCount)
 
 var errUnsupportedFormat = apperror.New(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedImageFormat, "file must be a complete, still JPEG or PNG image")
 
 // transcodePhoto returns the variants of an uploaded file: upright, opaque, in sRGB and without metadata.
-func transcodePhoto(ctx context.Context, file []byte) (encodedPhoto, error) {
+func transcodePhoto(ctx context.Context, file io.ReaderAt) (encodedPhoto, error) {
 	pixelCount, err := validateImageHeader(file)
 	if err != nil {
 		return nil, err
 	}
-	if err := decodeSemaphore.Acquire(ctx, pixelCount); err != nil {
+	weight := min(pixelCount, maxConcurrentPixelCount)
+	if err := decodeSemaphore.Acquire(ctx, weight); err != nil {
 		return nil, err
 	}
-	defer decodeSemaphore.Release(pixelCount)
+	defer decodeSemaphore.Release(weight)
 
-	decoded, err := imaging.Decode(bytes.NewReader(file), imaging.Backends(imaging.GO_IMAGE), imaging.Background(color.White))
+	decoded, err := imaging.Decode(newFileReader(file), imaging.Backends(imaging.GO_IMAGE), imaging.Background(color.White))
 	if err != nil {
 		return nil, errUnsupportedFormat
 	}
@@ -73,11 +77,11 @@ func transcodePhoto(ctx context.Context, file []byte) (encodedPhoto, error) {
 }
 
 // validateImageHeader returns the pixel count of a supported image, without decoding its pixels.
-func validateImageHeader(file []byte) (int64, error) {
+func validateImageHeader(file io.ReaderAt) (int64, error) {
 	if !isSupportedFormat(file) {
 		return 0, errUnsupportedFormat
 	}
-	header, _, err := image.DecodeConfig(bytes.NewReader(file))
+	header, _, err := image.DecodeConfig(newFileReader(file))
 	pixelCount := int64(header.Width) * int64(header.Height)
 	if err != nil || pixelCount == 0 {
 		return 0, errUnsupportedFormat
@@ -90,17 +94,25 @@ func validateImageHeader(file []byte) (int64, error) {
 	return pixelCount, nil
 }
 
-func isSupportedFormat(file []byte) bool {
-	switch http.DetectContentType(file) {
+func isSupportedFormat(file io.ReaderAt) bool {
+	signature := make([]byte, 8)
+	if _, err := file.ReadAt(signature, 0); err != nil {
+		return false
+	}
+	switch http.DetectContentType(signature) {
 	case "image/jpeg":
 		return true
 	case "image/png":
 		// The decoder reads every frame of an animation, which maxPixelCount does not bound.
-		metadata, err := pngmeta.ExtractMetadata(bytes.NewReader(file))
+		metadata, err := pngmeta.ExtractMetadata(newFileReader(file))
 		return err == nil && !metadata.HasFrames
 	default:
 		return false
 	}
+}
+
+func newFileReader(file io.ReaderAt) io.Reader {
+	return io.NewSectionReader(file, 0, maxFileBytes)
 }
 
 // encodeJPEG uses the highest of jpegQualities that fits targetBytes, or else the lowest.

@@ -3,7 +3,7 @@ package media
 import (
 	"context"
 	"errors"
-	"io"
+	"io/fs"
 	"mime/multipart"
 	"net/http"
 
@@ -20,13 +20,22 @@ import (
 const (
 	fileFieldName = "file"
 	maxFileBytes  = 10 << 20
+	// A larger file waits for its turn to be decoded in a temporary file. The app sends none.
+	maxInMemoryBytes = 2 << 20
 )
 
 func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	file, err := readFileField(request.Body)
+	form, err := readForm(request.Body)
 	if err != nil {
 		return nil, err
 	}
+	defer func() { _ = form.RemoveAll() }() // The response does not depend on the cleanup.
+	file, err := openFileField(form)
+	if err != nil {
+		return nil, err
+	}
+	defer file.Close()
+
 	photo, err := transcodePhoto(ctx, file)
 	if err != nil {
 		return nil, err
@@ -38,24 +47,23 @@ func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaReques
 	return api.UploadMedia201JSONResponse{Key: key}, nil
 }
 
-func readFileField(form *multipart.Reader) ([]byte, error) {
-	for {
-		part, err := form.NextPart()
-		if errors.Is(err, io.EOF) {
-			return nil, apperror.NewInvalidField(fileFieldName, "is required")
-		}
-		if err != nil {
-			return nil, contract.ClassifyReadError(err)
-		}
-		if part.FormName() != fileFieldName {
-			continue
-		}
-		file, err := io.ReadAll(http.MaxBytesReader(nil, part, maxFileBytes))
-		if err != nil {
-			return nil, contract.ClassifyReadError(err)
-		}
-		return file, nil
+func readForm(body *multipart.Reader) (*multipart.Form, error) {
+	form, err := body.ReadForm(maxInMemoryBytes)
+	if _, isTemporaryFileError := errors.AsType[*fs.PathError](err); err == nil || isTemporaryFileError {
+		return form, err
 	}
+	return nil, contract.ClassifyReadError(err)
+}
+
+func openFileField(form *multipart.Form) (multipart.File, error) {
+	files := form.File[fileFieldName]
+	if len(files) != 1 {
+		return nil, apperror.NewInvalidField(fileFieldName, "must be exactly one part with a filename")
+	}
+	if files[0].Size > maxFileBytes {
+		return nil, &http.MaxBytesError{Limit: maxFileBytes}
+	}
+	return files[0].Open()
 }
 
 // storePhoto commits the row before it writes the bytes, so that the cleanup of unattached uploads
