@@ -1,8 +1,13 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import type { StepName } from './editor/steps';
+import { HostingPreferencesScreen } from './HostingPreferencesScreen';
+import { ListingEditorScreen } from './ListingEditorScreen';
+import { MyListingsScreen } from './MyListingsScreen';
 
 export type ListingsParams = {
   MyListings: undefined;
-  ListingEditor: { listingId?: string } | undefined;
+  ListingEditor: { listingId?: string; step?: StepName } | undefined;
   HostingPreferences: undefined;
 };
 
@@ -12,4 +17,14 @@ export const listingsPaths: RoutePaths<ListingsParams> = {
   HostingPreferences: 'hosting-preferences',
 };
 
-export const listingsScreens = <></>;
+export const listingsScreens = (
+  <>
+    <Stack.Screen name="MyListings" component={MyListingsScreen} />
+    <Stack.Screen
+      name="ListingEditor"
+      component={ListingEditorScreen}
+      getId={({ params }) => params?.listingId ?? 'new'}
+    />
+    <Stack.Screen name="HostingPreferences" component={HostingPreferencesScreen} />
+  </>
+);

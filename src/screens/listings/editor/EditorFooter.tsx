@@ -1,0 +1,88 @@
+import { View } from 'react-native';
+
+import { useIsOnline } from '@/api';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { FieldError, SubmitButton } from '@/components/form';
+import { Row } from '@/components/Layout';
+import { createStyles } from '@/theme';
+
+import { stepNames } from './steps';
+import type { ListingEditor } from './use-listing-editor';
+
+const MAX_FONT_SCALE = 1.3;
+
+type EditorFooterProps = { editor: ListingEditor };
+
+export function EditorFooter({ editor }: EditorFooterProps) {
+  const { isUnfinished, unfinishedReason } = editor.photos;
+  return (
+    <>
+      {editor.isDraft && <StepProgress stepIndex={editor.stepIndex} />}
+      <FieldError announce message={editor.errorMessage} maxScale={MAX_FONT_SCALE} />
+      {unfinishedReason && (
+        <AppText variant="secondary" color="textMuted" align="center" maxScale={MAX_FONT_SCALE}>
+          {unfinishedReason}
+        </AppText>
+      )}
+      {editor.isDraft ? (
+        <DraftButtons editor={editor} />
+      ) : (
+        <SubmitButton
+          label="Save changes"
+          disabled={isUnfinished}
+          busy={editor.isSaving}
+          onPress={editor.saveChanges}
+        />
+      )}
+    </>
+  );
+}
+
+/** Next works during an upload and offline, because it sends nothing. */
+function DraftButtons({ editor }: EditorFooterProps) {
+  const isOnline = useIsOnline();
+  const { isSaving, isPublishing, openNextStep } = editor;
+  const isDisabled = editor.photos.isUnfinished || isSaving;
+  return (
+    <ButtonRow>
+      {(isOnline || openNextStep) && (
+        <SubmitButton
+          variant="outline"
+          label="Save draft"
+          disabled={isDisabled}
+          busy={isSaving && !isPublishing}
+          onPress={editor.saveDraft}
+        />
+      )}
+      {openNextStep ? (
+        <Button label="Next" disabled={isSaving} onPress={openNextStep} />
+      ) : (
+        <SubmitButton
+          label="Publish"
+          disabled={isDisabled}
+          busy={isPublishing}
+          onPress={editor.publishDraft}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+function StepProgress({ stepIndex }: { stepIndex: number }) {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="xs" style={styles.progress}>
+      {stepNames.map((name, index) => (
+        <View key={name} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  progress: { position: 'absolute', top: -1, right: 0, left: 0, backgroundColor: colors.surface },
+  segment: { flex: 1, height: 3, backgroundColor: colors.surfaceMuted },
+  reachedSegment: { backgroundColor: colors.accent },
+}));
