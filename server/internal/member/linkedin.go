@@ -10,7 +10,7 @@ import (
 
 // The group captures the path. The query is dropped, so a stored URL has no tracking parameter and
 // cannot use one of the site's redirects.
-var linkedinURLPattern = regexp.MustCompile(`(?i)^(?:https?://)?(?:[a-z]+\.)?linkedin\.com(/[^\s/?#][^\s?#]*)(?:[?#]\S*)?$`)
+var linkedinURLPattern = regexp.MustCompile(`(?i)^(?:https?://)?(?:[a-z]+\.)?linkedin\.com(/[^\s?#]*)(?:[?#]\S*)?$`)
 
 var errInvalidLinkedinURL = apperror.NewInvalidField("linkedinUrl", "must be the URL of a page on linkedin.com")
 
@@ -19,8 +19,9 @@ func canonicalizeLinkedinURL(rawURL string) (string, error) {
 	if match == nil {
 		return "", errInvalidLinkedinURL
 	}
-	path, err := url.PathUnescape(strings.TrimRight(match[1], "/"))
-	if err != nil {
+	path, err := url.PathUnescape(match[1])
+	path = strings.TrimRight(path, "/")
+	if err != nil || path == "" {
 		return "", errInvalidLinkedinURL
 	}
 	canonicalURL := url.URL{Scheme: "https", Host: "www.linkedin.com", Path: path}
