@@ -1,5 +1,92 @@
-import { Text } from 'react-native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { usePagedQuery } from '@/api';
+import type { DirectorySummary } from '@/api/generated';
+import {
+  getDirectorySummaryOptions,
+  listMembersInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/form';
+import { Header } from '@/components/Header';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { formatCount } from '@/lib/format';
+import { useStackNavigation } from '@/navigation/stack';
+
+import { type DirectoryFilter, DirectoryFilterChips } from './DirectoryFilterChips';
+import { DirectoryRow } from './DirectoryRow';
+
+const SEARCH_DELAY_MS = 150;
+const SUMMARY_STALE_TIME_MS = 5 * 60 * 1000;
+
+function describeDirectory({ memberCount, cityCount }: DirectorySummary) {
+  const members = formatCount(memberCount, 'member');
+  return cityCount > 0 ? `${members} in ${formatCount(cityCount, 'city', 'cities')}` : members;
+}
 
 export function FellowsScreen() {
-  return <Text role="heading">Fellows</Text>;
+  const { navigate } = useStackNavigation();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<DirectoryFilter>({});
+  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const hasFilter = Boolean(filter.hosting || filter.cohort);
+
+  const { data: summary } = useQuery({ ...getDirectorySummaryOptions(), staleTime: SUMMARY_STALE_TIME_MS });
+  const members = usePagedQuery({
+    ...listMembersInfiniteOptions({ query: { q: searchTerm || undefined, ...filter } }),
+    placeholderData: keepPreviousData,
+    meta: { persist: !searchTerm },
+  });
+
+  function renderEmptyState() {
+    if (hasFilter) {
+      return (
+        <EmptyState
+          icon="funnel-outline"
+          title="No fellows match"
+          message="Nobody fits all of that at once. Try it without the filters."
+          action={{ label: 'Clear filters', onPress: () => setFilter({}) }}
+        />
+      );
+    }
+    if (searchTerm) {
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={`No fellows match “${searchTerm}”`}
+          message="Check the spelling, or try the first letters of a name, organization or city."
+          action={{ label: 'Show everyone', onPress: () => setSearchText('') }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="Nobody is listed yet"
+        message="Approved members appear here unless they choose not to. You could be the first."
+        action={{ label: 'Open Privacy', onPress: () => navigate('Privacy') }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title="Fellows" subtitle={summary ? describeDirectory(summary) : 'Your community'} />}
+    >
+      <PagedList
+        query={members}
+        header={
+          <>
+            <SearchField label="Name, organization or city" value={searchText} onChange={setSearchText} />
+            <DirectoryFilterChips cohorts={summary?.cohorts ?? []} value={filter} onChange={setFilter} />
+          </>
+        }
+        renderItem={({ item }) => <DirectoryRow entry={item} />}
+        empty={renderEmptyState()}
+      />
+    </Screen>
+  );
 }

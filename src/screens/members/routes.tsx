@@ -1,8 +1,14 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { MemberProfileScreen } from './MemberProfileScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import { ProfileEditScreen } from './ProfileEditScreen';
+import { ProfileSetupScreen } from './ProfileSetupScreen';
 
 export type MembersParams = {
   MemberProfile: { memberId: string };
   ProfileEdit: undefined;
+  ProfileSetup: undefined;
   Privacy: undefined;
 };
 
@@ -12,4 +18,12 @@ export const membersPaths: RoutePaths<MembersParams> = {
   Privacy: 'privacy',
 };
 
-export const membersScreens = <></>;
+export const membersScreens = (
+  <>
+    <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+    <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+  </>
+);
+
+export const profileSetupScreen = <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />;

@@ -1,0 +1,7 @@
+import { openURL } from 'expo-linking';
+
+import { showToast } from './overlay';
+
+export function openLink(url: string) {
+  openURL(url).catch(() => showToast('No app on this phone can open that link.', 'error'));
+}
