@@ -11,7 +11,7 @@ import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 import { MediaImage } from './MediaImage';
-import { type StatusAppearance, statusAppearances } from './stay-status';
+import { awaitsAnswer, type StatusAppearance, statusAppearances } from './stay-status';
 import { Tag } from './Tag';
 
 const taskAppearances: Record<StayTask, StatusAppearance> = {
@@ -35,7 +35,7 @@ export function StayRequestCard({ request, showMember = false }: StayRequestCard
   return (
     <Card
       padding="md"
-      variant={task === 'answer_request' || task === 'answer_dates' ? 'selected' : 'surface'}
+      variant={awaitsAnswer(request) ? 'selected' : 'surface'}
       onPress={() => navigation.navigate('RequestStatus', { requestId: request.id })}
     >
       <StayRequestRow request={request}>

@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@/api/generated';
+import type { RequestStatus, StayRequestSummary } from '@/api/generated';
 
 import type { IconName } from './Icon';
 import type { StatusTone } from './tone';
@@ -13,3 +13,7 @@ export const statusAppearances: Record<RequestStatus, StatusAppearance> = {
   expired: { label: 'Expired', icon: 'hourglass', tone: 'neutral' },
   completed: { label: 'Completed', icon: 'checkmark-done-circle', tone: 'info' },
 };
+
+export function awaitsAnswer({ task }: StayRequestSummary) {
+  return task === 'answer_request' || task === 'answer_dates';
+}

@@ -1,5 +1,10 @@
 import type { StayRole } from '@/api/generated';
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { ChangeDatesScreen } from './ChangeDatesScreen';
+import { RequestFormScreen } from './RequestFormScreen';
+import { RequestsScreen } from './RequestsScreen';
+import { RequestStatusScreen } from './RequestStatusScreen';
 
 export type StaysParams = {
   Requests: { role?: StayRole } | undefined;
@@ -15,4 +20,11 @@ export const staysPaths: RoutePaths<StaysParams> = {
   ChangeDates: 'requests/:requestId/dates',
 };
 
-export const staysScreens = <></>;
+export const staysScreens = (
+  <>
+    <Stack.Screen name="Requests" component={RequestsScreen} />
+    <Stack.Screen name="RequestStatus" component={RequestStatusScreen} />
+    <Stack.Screen name="RequestForm" component={RequestFormScreen} />
+    <Stack.Screen name="ChangeDates" component={ChangeDatesScreen} />
+  </>
+);

@@ -1,0 +1,32 @@
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Column, Row } from '@/components/Layout';
+import type { CachedStayRequest } from '@/hooks/use-stay-request';
+import { formatDate } from '@/lib/format';
+import { getShortName } from '@/lib/stay-format';
+import { useStackNavigation } from '@/navigation/stack';
+
+export function ReviewPrompt({ request }: { request: CachedStayRequest }) {
+  const navigation = useStackNavigation();
+  const { id: requestId, actions, role, otherMember, lastReviewDate } = request;
+  if (!actions.includes('review') || !lastReviewDate) return null;
+
+  return (
+    <Card onPress={() => navigation.navigate('ReviewForm', { requestId })}>
+      <Row gap="md">
+        <IconTile icon="star" tone="warning" />
+        <Column fill>
+          <AppText variant="row">
+            {role === 'guest' ? 'How was your stay?' : `How was hosting ${getShortName(otherMember)}?`}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            You can review it until {formatDate(lastReviewDate, 'long')}.
+          </AppText>
+        </Column>
+        <Icon name="chevron-forward" color="textMuted" />
+      </Row>
+    </Card>
+  );
+}
