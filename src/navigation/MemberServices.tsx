@@ -1,5 +1,6 @@
 import { useRequestUpdates, useSocket } from '@/realtime';
 import { useChatSync } from '@/screens/chat/use-chat-sync';
+import { useExactLocationSync } from '@/screens/stays/use-exact-location-sync';
 
 /**
  * Runs the hooks that last as long as an approved member's session. It mounts once the navigator is
@@ -9,5 +10,6 @@ export function MemberServices() {
   useSocket();
   useChatSync();
   useRequestUpdates();
+  useExactLocationSync();
   return null;
 }

@@ -25,7 +25,7 @@ async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-test('shows the list’s summary before the request has loaded', () => {
+test('shows the list’s summary before the request has loaded', async () => {
   queryClient.setQueryData(listStayRequestsQueryKey({ query: { role: 'guest' } }), {
     items: [buildStayRequest()],
   });
@@ -33,7 +33,7 @@ test('shows the list’s summary before the request has loaded', () => {
 
   renderScreen(RequestStatusScreen, { params });
 
-  expect(screen.getByText('Garden room in Graça')).toBeOnTheScreen();
+  expect(await screen.findByText('Garden room in Graça')).toBeOnTheScreen();
 });
 
 test('offers no action that the server does not allow', async () => {
