@@ -2,6 +2,8 @@ import { countMembers } from '../fixtures/server';
 import { seedAccounts } from './accounts';
 import { seedChat } from './chat';
 import { seedHosting } from './listings';
+import { seedProfiles } from './profiles';
+import { seedReviews } from './reviews';
 import { seedStays } from './stays';
 
 /** Fills an empty development database through the API, with dates relative to today. */
@@ -10,7 +12,9 @@ export default async function seedCommunity() {
   console.log('Seeding the development database.');
 
   const sessions = await seedAccounts();
+  await seedProfiles(sessions);
   const listingIds = await seedHosting(sessions);
-  await seedStays(sessions, listingIds);
+  const completedStays = await seedStays(sessions, listingIds);
+  await seedReviews(sessions, completedStays);
   await seedChat(sessions);
 }
