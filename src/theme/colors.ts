@@ -72,6 +72,7 @@ const highContrastColors: Palette = {
   textDisabled: '#475569',
   selectedBackground: '#DBEAFE',
   selectedBorder: '#000000',
+  accent: '#115E59',
   border: '#000000',
   inputBorder: '#000000',
   tabInactive: '#FFFFFF',
