@@ -73,13 +73,13 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   button: {
     minHeight: sizes.button,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl - 2,
+    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderWidth: 2,
     // A pill on one line, and a rounded rectangle when the label wraps.
     borderRadius: sizes.button / 2,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg - 2 },
+  compact: { minHeight: sizes.touchTarget },
   busy: { opacity: 1 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hidden: { opacity: 0 },

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, useTheme, type Theme } from '@/theme';
+import { createStyles, type Theme } from '@/theme';
 
 import { AppPressable } from './AppPressable';
 
@@ -14,14 +14,9 @@ type CardProps = ViewProps & {
 };
 
 export function Card({ variant = 'surface', padding, onPress, disabled, style, ...viewProps }: CardProps) {
-  const { spacing } = useTheme();
+  const paddingStyles = usePaddingStyles();
   const styles = useStyles();
-  const cardStyle = [
-    styles.card,
-    styles[variant],
-    padding && { padding: padding === 'none' ? 0 : spacing[padding] },
-    style,
-  ];
+  const cardStyle = [styles.card, styles[variant], padding && paddingStyles[padding], style];
   return onPress ? (
     <AppPressable onPress={onPress} disabled={disabled} style={cardStyle} {...viewProps} />
   ) : (
@@ -44,3 +39,7 @@ const useStyles = createStyles(({ colors, isHighContrast, radii }) => {
     },
   };
 });
+
+const usePaddingStyles = createStyles(({ spacing }) =>
+  Object.fromEntries(Object.entries({ ...spacing, none: 0 }).map(([name, padding]) => [name, { padding }])),
+);

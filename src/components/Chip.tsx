@@ -44,7 +44,7 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon inline name={icon} size={16} color={color} />}
-        <AppText variant="secondaryBold" color={color} numberOfLines={1} style={styles.label}>
+        <AppText variant="secondaryBold" color={color} maxScale={1.6} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       </View>

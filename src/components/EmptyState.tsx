@@ -48,5 +48,9 @@ const useStyles = createStyles(({ isLargeText, spacing }) => ({
   },
   title: { maxWidth: '100%', marginTop: spacing.xxs },
   message: { maxWidth: '100%' },
-  action: { maxWidth: '100%', marginTop: spacing.sm },
+  action: {
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: isLargeText ? spacing.lg : spacing.xl,
+  },
 }));

@@ -51,7 +51,7 @@ export function FooterSummaryRow({ title, subtitle, children }: FooterSummary & 
           </AppText>
         ) : null}
       </View>
-      {children}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }
@@ -65,6 +65,7 @@ const useStyles = createStyles(({ colors, isLargeText, spacing }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  action: { minWidth: 158 },
   summaryRow: isLargeText
     ? { gap: spacing.sm }
     : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string>({
               {option.icon ? (
                 <Icon name={option.icon} size={20} color={color} />
               ) : (
-                <AppText variant="secondaryBold" color={color} maxScale={1.5}>
+                <AppText variant="secondaryBold" color={color} maxScale={1.3}>
                   {option.label}
                 </AppText>
               )}
@@ -77,7 +77,7 @@ const useStyles = createStyles(({ colors, isHighContrast, radii, spacing }) => (
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },

@@ -87,6 +87,6 @@ export function RangeCalendar({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxs, paddingBottom: 10 },
+  card: { paddingHorizontal: 10, paddingTop: spacing.xxs, paddingBottom: 10 },
   invalid: { borderColor: colors.errorText },
 }));

@@ -2,9 +2,10 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useTheme } from '@/theme';
 
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { AppText, type AppTextProps } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 
 type FieldMessagesProps = {
@@ -70,12 +71,9 @@ export function FieldError({ message, announce = false, maxScale }: FieldErrorPr
   if (!message) return null;
 
   return (
-    <Row gap="xs" align="flex-start">
-      <Icon inline name="alert-circle" size={16} color="errorText" style={styles.icon} />
-      <AppText role="alert" variant="secondary" color="errorText" maxScale={maxScale} style={styles.message}>
-        {message}
-      </AppText>
-    </Row>
+    <IconMessage role="alert" icon="alert-circle" color="errorText" maxScale={maxScale}>
+      {message}
+    </IconMessage>
   );
 }
 
@@ -83,13 +81,21 @@ export function PrivacyNote({ message }: { message: string | undefined }) {
   if (!message) return null;
 
   return (
-    <Row gap="xs" align="flex-start">
-      <Icon inline name="lock-closed-outline" size={15} color="accent" style={styles.icon} />
-      <AppText variant="secondary" color="textMuted" style={styles.message}>
-        {message}
-      </AppText>
+    <IconMessage icon="lock-closed-outline" color="textMuted">
+      {message}
+    </IconMessage>
+  );
+}
+
+/** The icon is centred on the first line of the text. */
+function IconMessage({ icon, ...textProps }: AppTextProps & { icon: IconName }) {
+  const { fontSize, lineHeight } = useTheme().getTextStyle('secondary', textProps.maxScale);
+  return (
+    <Row align="flex-start" style={styles.row}>
+      <Icon name={icon} size={fontSize + 2} color={textProps.color} style={{ lineHeight }} />
+      <AppText variant="secondary" style={styles.message} {...textProps} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ icon: { marginTop: 2, marginRight: 2 }, message: { flex: 1 } });
+const styles = StyleSheet.create({ row: { gap: 6 }, message: { flex: 1 } });

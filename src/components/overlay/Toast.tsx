@@ -53,23 +53,22 @@ export function Toast({ toast }: { toast: ToastContent }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   container: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    alignItems: 'center',
     paddingTop: spacing.sm,
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
