@@ -1,15 +1,10 @@
-import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { splitLinks } from '@/lib/links';
 
 import { AppText, type AppTextProps } from './AppText';
-import { showToast } from './overlay';
-
-function openLink(url: string) {
-  openURL(url).catch(() => showToast('No app on this phone can open that link.', 'error'));
-}
+import { openLink } from './open-link';
 
 /** Members' text with tappable web and email addresses. Links inherit the text colour. */
 export function LinkedText({
