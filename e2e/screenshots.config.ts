@@ -14,7 +14,7 @@ export default defineConfig({
   reporter: 'list',
   globalSetup: '../dev/seed',
   globalTeardown: './support/contact-sheets',
-  use: { ...browserOptions, deviceScaleFactor: 2 },
+  use: { ...browserOptions, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
   webServer: [
     { ...configureApiServer(apiPort, '_screens'), reuseExistingServer: !process.env.CI },
     previewServer,

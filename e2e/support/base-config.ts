@@ -11,7 +11,11 @@ const firstBuildTimeout = 10 * 60_000;
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   try {
-    return execSync('command -v chromium || command -v chromium-browser').toString().trim();
+    return execSync(
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser',
+    )
+      .toString()
+      .trim();
   } catch {
     throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable');
   }
@@ -23,7 +27,7 @@ export const browserOptions = {
   hasTouch: true,
   locale: 'en-GB',
   actionTimeout: 15_000,
-  launchOptions: { executablePath: findChromium() },
+  launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
 };
 
 /** Uses the preview of a running `npm run dev`, or else exports the preview and serves it. */
