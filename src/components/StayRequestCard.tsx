@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { StayRequestSummary, StayTask } from '@/api/generated';
-import { formatStayDetails, getStayTitle } from '@/lib/stay-format';
+import type { StayRequestSummary } from '@/api/generated';
+import { formatStayDetails, getShortName, getStayTitle } from '@/lib/stay-format';
 import { useStackNavigation } from '@/navigation/stack';
 import { createStyles, useTheme } from '@/theme';
 
@@ -11,14 +11,10 @@ import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 import { MediaImage } from './MediaImage';
-import { awaitsAnswer, type StatusAppearance, statusAppearances } from './stay-status';
+import { awaitsAnswer, statusAppearances } from './stay-status';
 import { Tag } from './Tag';
 
-const taskAppearances: Record<StayTask, StatusAppearance> = {
-  answer_request: { label: 'Needs your answer', icon: 'time', tone: 'warning' },
-  answer_dates: { label: 'New dates', icon: 'calendar', tone: 'warning' },
-  review: { label: 'Leave a review', icon: 'star', tone: 'warning' },
-};
+const IMAGE_SIZE = 68;
 
 type StayRequestCardProps = {
   request: StayRequestSummary;
@@ -29,8 +25,9 @@ type StayRequestCardProps = {
 /** Opens the request's status screen. */
 export function StayRequestCard({ request, showMember = false }: StayRequestCardProps) {
   const navigation = useStackNavigation();
-  const styles = useStyles();
-  const { task, otherMember } = request;
+  const { role, otherMember } = request;
+  // A host's requests mostly share one listing, so the guest tells them apart.
+  const SummaryRow = showMember && role === 'host' ? GuestRow : StayRequestRow;
 
   return (
     <Card
@@ -38,37 +35,68 @@ export function StayRequestCard({ request, showMember = false }: StayRequestCard
       variant={awaitsAnswer(request) ? 'selected' : 'surface'}
       onPress={() => navigation.navigate('RequestStatus', { requestId: request.id })}
     >
-      <StayRequestRow request={request}>
+      <SummaryRow request={request}>
         {showMember && (
-          <Row gap="sm" style={styles.line}>
-            <Avatar member={otherMember} size={24} />
-            <AppText variant="secondaryBold" numberOfLines={1} style={styles.memberName}>
-              {otherMember.name}
-            </AppText>
-          </Row>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+            {role === 'host' ? getStayTitle(request) : `With ${getShortName(otherMember)} in ${request.city}`}
+          </AppText>
         )}
-        <Row wrap gap="xs" style={styles.line}>
-          {task !== 'answer_request' && <Tag {...statusAppearances[request.status]} />}
-          {task && <Tag {...taskAppearances[task]} />}
-          {request.inProgress && <Tag label="Staying now" icon="home" />}
-          {request.hasConflict && <Tag label="Dates taken" icon="alert-circle" tone="error" />}
-        </Row>
-      </StayRequestRow>
+        <StatusTags request={request} />
+      </SummaryRow>
     </Card>
   );
 }
 
+function StatusTags({ request: { status, task, inProgress, hasConflict } }: { request: StayRequestSummary }) {
+  const styles = useStyles();
+  return (
+    <Row wrap gap="xs" style={styles.tags}>
+      <Tag {...statusAppearances[status]} />
+      {inProgress && <Tag label="Staying now" icon="home" />}
+      {hasConflict && <Tag label="Dates taken" icon="alert-circle" tone="error" />}
+      {task === 'answer_dates' && <Tag label="New dates" icon="calendar" tone="warning" />}
+      {task === 'review' && <Tag label="To review" icon="star" tone="warning" />}
+    </Row>
+  );
+}
+
+type SummaryRowProps = { request: StayRequestSummary; children?: ReactNode };
+
 /** The photo, title and dates of a request. `children` are further lines below the dates. */
-export function StayRequestRow({ request, children }: { request: StayRequestSummary; children?: ReactNode }) {
+export function StayRequestRow({ request, children }: SummaryRowProps) {
+  const styles = useStyles();
+  const photo = <MediaImage mediaKey={request.listing?.photoKey} size="small" style={styles.photo} />;
+  return (
+    <SummaryLayout request={request} image={photo} title={getStayTitle(request)}>
+      {children}
+    </SummaryLayout>
+  );
+}
+
+function GuestRow({ request, children }: SummaryRowProps) {
+  const avatar = <Avatar member={request.otherMember} size={IMAGE_SIZE} />;
+  return (
+    <SummaryLayout request={request} image={avatar} title={request.otherMember.name}>
+      {children}
+    </SummaryLayout>
+  );
+}
+
+function SummaryLayout({
+  request,
+  image,
+  title,
+  children,
+}: SummaryRowProps & { image: ReactNode; title: string }) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
 
   return (
     <View style={[styles.content, !isLargeText && styles.horizontal]}>
-      <MediaImage mediaKey={request.listing?.photoKey} size="small" style={styles.photo} />
+      {image}
       <Column fill={!isLargeText} gap="xxs" justify="center">
         <AppText variant="row" numberOfLines={2}>
-          {getStayTitle(request)}
+          {title}
         </AppText>
         <AppText variant="secondary" color="textMuted">
           {formatStayDetails(request)}
@@ -82,7 +110,6 @@ export function StayRequestRow({ request, children }: { request: StayRequestSumm
 const useStyles = createStyles(({ radii, spacing }) => ({
   content: { gap: spacing.md },
   horizontal: { flexDirection: 'row' },
-  photo: { width: 68, height: 68, borderRadius: radii.photo },
-  line: { marginTop: spacing.xs },
-  memberName: { flexShrink: 1 },
+  photo: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radii.photo },
+  tags: { marginTop: spacing.xs },
 }));

@@ -3,7 +3,7 @@ import type { RequestStatus, StayRequestSummary } from '@/api/generated';
 import type { IconName } from './Icon';
 import type { StatusTone } from './tone';
 
-export type StatusAppearance = { label: string; icon: IconName; tone: StatusTone };
+type StatusAppearance = { label: string; icon: IconName; tone: StatusTone };
 
 export const statusAppearances: Record<RequestStatus, StatusAppearance> = {
   pending: { label: 'Pending', icon: 'time', tone: 'warning' },

@@ -54,9 +54,7 @@ export function ArrivalCard({ request }: { request: StayRequestSummary }) {
               {location?.address ?? `${name} has your address`}
             </AppText>
             <AppText variant="secondary" color="textMuted">
-              {location
-                ? `${name} shared this address with you. Please keep it private.`
-                : 'It leaves their app when the stay ends.'}
+              {location ? 'Please keep this address private.' : 'It leaves their app when the stay ends.'}
             </AppText>
           </Column>
         </Row>

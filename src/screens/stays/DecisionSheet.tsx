@@ -26,6 +26,7 @@ function getWording(decision: Decision, request: StayRequestSummary) {
       return {
         title: `Host ${name}?`,
         consequence: `${name} will see your exact address and arrival instructions, and ${dates} will close to other guests.`,
+        placeholder: 'Looking forward to having you!',
         submitLabel: 'Accept request',
         successMessage: `You’re hosting ${name}.`,
       };
@@ -33,6 +34,7 @@ function getWording(decision: Decision, request: StayRequestSummary) {
       return {
         title: 'Decline this request?',
         consequence: `We’ll let ${name} know that you can’t host this time. You don’t need to give a reason.`,
+        placeholder: 'Sorry, this time doesn’t work for me.',
         submitLabel: 'Decline request',
         successMessage: 'Request declined.',
       };
@@ -40,6 +42,7 @@ function getWording(decision: Decision, request: StayRequestSummary) {
       return {
         title: request.status === 'pending' ? 'Cancel this request?' : 'Cancel this stay?',
         consequence: `We’ll let ${name} know that ${dates} is off. You can’t undo this.`,
+        placeholder: 'Sorry, my plans have changed.',
         submitLabel: getCancelLabel(request),
         successMessage: `Cancelled. We let ${name} know.`,
       };
@@ -55,7 +58,7 @@ type DecisionSheetProps = {
 
 /** Confirms a decision, with an optional note. The note survives closing and reopening the sheet. */
 export function DecisionSheet({ request, decision, visible, onClose }: DecisionSheetProps) {
-  const { title, consequence, submitLabel, successMessage } = getWording(decision, request);
+  const { title, consequence, placeholder, submitLabel, successMessage } = getWording(decision, request);
   const form = useZodForm(zStayNoteInput, { note: '' });
   const mutation = useRequestMutation((body: StayNoteInput) =>
     operations[decision]({ path: { requestId: request.id }, body }),
@@ -88,6 +91,7 @@ export function DecisionSheet({ request, decision, visible, onClose }: DecisionS
         multiline
         form={form}
         name="note"
+        placeholder={placeholder}
         label={`Note to ${getShortName(request.otherMember)} (optional)`}
       />
     </Sheet>

@@ -18,8 +18,8 @@ function describeCancellation({ role, timeline }: BannerRequest, name: string) {
 
 function describeStatus(request: BannerRequest) {
   const name = getShortName(request.otherMember);
-  const checkIn = formatDate(request.checkIn, 'full');
-  const checkOut = formatDate(request.checkOut, 'full');
+  const checkIn = formatDate(request.checkIn, 'weekday');
+  const checkOut = formatDate(request.checkOut, 'weekday');
   const isGuest = request.role === 'guest';
 
   switch (request.status) {
