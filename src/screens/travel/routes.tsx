@@ -1,4 +1,6 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { OfferFormScreen } from './OfferFormScreen';
 
 export type TravelParams = {
   OfferForm: { postId: string };
@@ -8,4 +10,4 @@ export const travelPaths: RoutePaths<TravelParams> = {
   OfferForm: 'posts/:postId/offer',
 };
 
-export const travelScreens = <></>;
+export const travelScreens = <Stack.Screen name="OfferForm" component={OfferFormScreen} />;

@@ -1,0 +1,14 @@
+import { useFormField } from '@/components/form';
+import { PlacePicker } from '@/components/PlacePicker';
+import { useViewer } from '@/stores/session';
+
+import type { PostForm } from './post-form';
+
+const HIDDEN_CITY_NOTE = 'Your profile hides your city, but everyone who can see this post will see this one.';
+
+export function PlaceField({ form, label }: { form: PostForm; label: string }) {
+  const { showLocation } = useViewer();
+  return (
+    <PlacePicker label={label} privacyNote={showLocation ? undefined : HIDDEN_CITY_NOTE} {...useFormField(form, 'place')} />
+  );
+}

@@ -1,0 +1,60 @@
+import { getErrorMessage, invalidateTags } from '@/api';
+import type { Post, Reply } from '@/api/generated';
+import { IconButton, type IconButtonProps } from '@/components/IconButton';
+import { confirmAction, showActionSheet, showToast } from '@/components/overlay';
+import { capitalizeFirstLetter } from '@/lib/format';
+import { useStackNavigation } from '@/navigation/stack';
+import { useViewer } from '@/stores/session';
+
+type ContentMenuButtonProps = Pick<IconButtonProps, 'label' | 'variant' | 'style'> & {
+  type: 'post' | 'reply';
+  content: Post | Reply;
+  /** Names the consequence in the confirmation. */
+  deletionWarning: string;
+  onEdit: () => void;
+  onDelete: () => Promise<unknown>;
+};
+
+/** The ••• menu of a post or a reply: Edit and Delete for its author, and Report for other members. */
+export function ContentMenuButton({
+  type,
+  content,
+  deletionWarning,
+  onEdit,
+  onDelete,
+  ...buttonProps
+}: ContentMenuButtonProps) {
+  const navigation = useStackNavigation();
+  const isOwn = content.author.id === useViewer().id;
+  const openReport = () => navigation.navigate('Report', { targetType: type, targetId: content.id });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${type}?`,
+      message: deletionWarning,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await onDelete();
+      showToast(`${capitalizeFirstLetter(type)} deleted.`);
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+    }
+    await invalidateTags('post');
+  }
+
+  function showMenu() {
+    showActionSheet(
+      isOwn
+        ? [
+            { label: `Edit ${type}`, icon: 'create-outline', onPress: onEdit },
+            { label: `Delete ${type}`, icon: 'trash-outline', destructive: true, onPress: confirmDeletion },
+          ]
+        : [{ label: `Report ${type}`, icon: 'flag-outline', onPress: openReport }],
+    );
+  }
+
+  return <IconButton icon="ellipsis-horizontal" onPress={showMenu} {...buttonProps} />;
+}

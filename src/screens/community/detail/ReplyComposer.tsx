@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { invalidateTags, useIsOnline } from '@/api';
+import { createReply } from '@/api/generated';
+import { zReplyText } from '@/api/generated/zod.gen';
+import { MessageComposer } from '@/components/MessageComposer';
+import { useClientId } from '@/hooks/use-client-id';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+
+export function ReplyComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
+  const isOnline = useIsOnline();
+  const { clientId, renewClientId } = useClientId();
+  const [hasDraft, setHasDraft] = useState(false);
+  useDiscardGuard(hasDraft);
+
+  async function sendReply(text: string) {
+    await createReply({ path: { postId }, body: { clientId, text } });
+    renewClientId();
+    await invalidateTags('post');
+    onSent();
+  }
+
+  return (
+    <MessageComposer
+      placeholder="Write a reply"
+      sendLabel="Send reply"
+      maxLength={zReplyText.maxLength ?? Infinity}
+      disabledReason={isOnline ? undefined : 'You can send a reply once you’re back online.'}
+      onChangeText={(text) => setHasDraft(text.trim() !== '')}
+      onSend={sendReply}
+    />
+  );
+}
