@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreens } from '../support/screens';
+import { buildPostPath } from '../support/seed-posts';
+
+function pressButtons(...names: string[]) {
+  return async (page: Page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click();
+  };
+}
+
+const scrollToVisibility = (page: Page) =>
+  page.getByRole('radio', { name: 'Connections only' }).evaluate((element) => element.scrollIntoView());
+
+defineScreens('community', [
+  { name: 'feed', member: 'amara', path: '/community', states: ['loading', 'error', 'offline'] },
+  ...['Posts', 'Questions', 'Opportunities', 'Events', 'Travel plans'].map((label) => ({
+    name: `feed-${label.toLowerCase().replace(' ', '-')}`,
+    member: 'amara',
+    path: '/community',
+    prepare: (page: Page) => page.getByRole('radio', { name: label }).click(),
+  })),
+  { name: 'photo-viewer', member: 'amara', path: '/community', prepare: pressButtons('Photo 2 of 3') },
+  {
+    name: 'post',
+    member: 'amara',
+    path: buildPostPath('retreatPhotos'),
+    states: ['loading', 'error', 'offline', 'unavailable'],
+  },
+  { name: 'question', member: 'amara', path: buildPostPath('translatorQuestion') },
+  { name: 'opportunity', member: 'amara', path: buildPostPath('researchGrants') },
+  { name: 'event', member: 'amara', path: buildPostPath('lisbonDinner') },
+  { name: 'event-attending', member: 'amara', path: buildPostPath('tokyoWalk') },
+  { name: 'event-ended', member: 'amara', path: buildPostPath('amsterdamPicnic') },
+  {
+    name: 'event-deletion',
+    member: 'ines',
+    path: buildPostPath('lisbonDinner'),
+    prepare: pressButtons('Post options', 'Delete post'),
+  },
+  {
+    name: 'attendees',
+    member: 'amara',
+    path: buildPostPath('lisbonDinner', '/posts/:postId/attendees'),
+    states: ['loading'],
+  },
+  {
+    name: 'reply-editor',
+    member: 'amara',
+    path: buildPostPath('movingNews'),
+    prepare: pressButtons('Options for Amara', 'Edit reply'),
+  },
+  { name: 'composer', member: 'amara', path: '/post-composer', states: ['offline'] },
+  { name: 'composer-event-errors', member: 'amara', path: '/post-composer?kind=event', prepare: pressButtons('Share event') },
+  { name: 'composer-hidden-city', member: 'farah', path: '/post-composer?kind=travel&placeId=2267057' },
+  { name: 'composer-edit-event', member: 'ines', path: buildPostPath('lisbonDinner', '/post-composer?postId=:postId') },
+  {
+    name: 'composer-edit-photos',
+    member: 'ines',
+    path: buildPostPath('lisbonDinner', '/post-composer?postId=:postId'),
+    prepare: scrollToVisibility,
+  },
+  {
+    name: 'composer-locked-visibility',
+    member: 'daniel',
+    path: buildPostPath('movingNews', '/post-composer?postId=:postId'),
+    prepare: scrollToVisibility,
+  },
+]);
