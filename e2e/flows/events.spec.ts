@@ -19,7 +19,7 @@ test('an event entered on a New York device keeps its Berlin time', async ({ ope
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Summer dinner');
   await page.getByRole('button', { name: /^City,/ }).tap();
-  await page.getByLabel('Search cities and towns').fill('Berlin');
+  await page.getByRole('searchbox', { name: 'Search cities and towns' }).fill('Berlin');
   await page.getByRole('button', { name: /^Berlin, .*Germany/ }).first().tap();
   await page.getByRole('button', { name: /^Date,/ }).tap();
   await page.getByLabel('Date', { exact: true }).fill(date);

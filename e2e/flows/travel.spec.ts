@@ -3,6 +3,7 @@ import { listStayRequests } from '@/api/generated';
 import { findPlace, publishListing } from '../../dev/fixtures/listings';
 import { createMember } from '../../dev/fixtures/members';
 import { publishTravelPlan } from '../../dev/fixtures/posts';
+import { saveProfile } from '../../dev/fixtures/profiles';
 import { expect, test } from '../support/test';
 
 /** Returns a member who lives in `city` and has an open listing there. */

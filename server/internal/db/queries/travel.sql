@@ -22,10 +22,8 @@ WHERE type = 'travel_match' AND (post_id = @plan_id::uuid OR member_id = @author
 
 -- name: ListNearbyMembers :many
 SELECT sqlc.embed(member_summaries), (count(*) OVER ())::integer AS total_count
-FROM visible_members(@viewer_id::uuid) AS member
+FROM nearby_members(@viewer_id::uuid, @center_lat::float8, @center_lng::float8) AS member
 JOIN member_summaries ON member_summaries.id = member.id
-WHERE member.id <> @viewer_id::uuid AND member.directory_visible AND member.show_location
-  AND is_nearby(member.city_lat, member.city_lng, @center_lat::float8, @center_lng::float8)
 ORDER BY member_summaries.name, member_summaries.id
 LIMIT @row_limit::integer;
 
