@@ -13,7 +13,7 @@ import { createStyles } from '@/theme';
 import { AttendanceChip } from '../AttendanceChip';
 import { useAttendance } from '../use-attendance';
 
-const AVATAR_OVERLAP = 10;
+const AVATAR_OVERLAP = 7;
 
 export function AttendanceRow({ event, attendees = [] }: { event: Post; attendees?: MemberSummary[] }) {
   const styles = useStyles();

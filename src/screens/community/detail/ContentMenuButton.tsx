@@ -33,6 +33,7 @@ export function ContentMenuButton({
       title: `Delete this ${type}?`,
       message: deletionWarning,
       confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
       destructive: true,
     });
     if (!isConfirmed) return;

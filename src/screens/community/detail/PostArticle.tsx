@@ -25,7 +25,7 @@ export function PostArticle({ post, children }: PropsWithChildren<{ post: Post }
           <Row gap="md">
             <DateTile event={post} />
             <Column fill>
-              <AppText variant="label">{formatEventTime(post)}</AppText>
+              <AppText variant="secondaryBold">{formatEventTime(post)}</AppText>
               <AppText variant="secondary" color="textMuted">
                 {post.place.label}
               </AppText>
