@@ -2,6 +2,7 @@ import { countMembers } from '../fixtures/server';
 import { seedAccounts } from './accounts';
 import { seedChat } from './chat';
 import { seedHosting } from './listings';
+import { seedFeed } from './posts';
 import { seedProfiles } from './profiles';
 import { seedReviews } from './reviews';
 import { seedStays } from './stays';
@@ -17,4 +18,5 @@ export default async function seedCommunity() {
   const completedStays = await seedStays(sessions, listingIds);
   await seedReviews(sessions, completedStays);
   await seedChat(sessions);
+  await seedFeed(sessions, listingIds);
 }

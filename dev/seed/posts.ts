@@ -24,7 +24,11 @@ function listResponses(seed: SeedPost, postId: string, sessions: SeedSessions, l
   const path = { postId };
   return [
     ...attendees.map((handle) => () => attendEvent(sessions[handle], postId)),
-    ...replies.map(([handle, text]) => () => replyToPost(sessions[handle], postId, text)),
+    ...replies.map(
+      ([handle, text]) =>
+        () =>
+          replyToPost(sessions[handle], postId, text),
+    ),
     ...offers.map(([key, note]) => () => {
       const { client } = sessions[seedListings[key].host];
       return saveOffer({ client, path, body: { listingId: listingIds[key], note } });

@@ -19,7 +19,11 @@ test('check 9: a connection swipes through all three photos full screen', async 
   await connectMembers(author, connection);
   const page = await openApp(connection, '/community');
 
-  await page.getByRole('article').filter({ hasText: post.title }).getByRole('button', { name: 'Photo 1 of 3' }).tap();
+  await page
+    .getByRole('article')
+    .filter({ hasText: post.title })
+    .getByRole('button', { name: 'Photo 1 of 3' })
+    .tap();
 
   const viewer = page.getByRole('dialog', { name: 'Photo viewer' });
   await expect(viewer.getByText('1 / 3')).toBeVisible();
@@ -40,7 +44,9 @@ test('check 9: an unconnected member does not see the post in the feed', async (
   await expect(page.getByText(post.title)).toHaveCount(0);
 });
 
-test('check 9: an unconnected member gets 404 for the post, its replies and its photos', async ({ openApp }) => {
+test('check 9: an unconnected member gets 404 for the post, its replies and its photos', async ({
+  openApp,
+}) => {
   const { post } = await publishConnectionsOnlyPost();
   const stranger = await createMember('Tom Visser');
 

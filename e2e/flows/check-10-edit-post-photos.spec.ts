@@ -17,6 +17,8 @@ test('check 10: removing one of three photos leaves two', async ({ openApp }) =>
 
   await expect(page.getByRole('heading', { name: post.title })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Photo \d of/ })).toHaveCount(2);
-  const response = await createHttpClient(author.token).get(`/media/${photoKeys[1]}`, { validateStatus: null });
+  const response = await createHttpClient(author.token).get(`/media/${photoKeys[1]}`, {
+    validateStatus: null,
+  });
   expect(response.status).toBe(404);
 });

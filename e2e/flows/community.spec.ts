@@ -22,7 +22,10 @@ test('a new question with a photo appears in the feed', async ({ openApp }) => {
 });
 
 test('a reply is counted in the feed after going back', async ({ openApp }) => {
-  const post = await publishPost(await createMember('Femke de Vries'), { kind: 'opportunity', title: 'Grant for river cities' });
+  const post = await publishPost(await createMember('Femke de Vries'), {
+    kind: 'opportunity',
+    title: 'Grant for river cities',
+  });
   const page = await openApp(await createMember('Priya Shah'), '/community');
   await page.getByRole('radio', { name: 'Opportunities' }).tap();
   await page.getByText(post.title).tap();

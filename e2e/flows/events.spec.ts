@@ -7,7 +7,11 @@ import { expect, test } from '../support/test';
 
 async function publishAttendedEvent() {
   const [author, attendee] = await Promise.all([createMember('Mateo Rojas'), createMember('Priya Shah')]);
-  const event = await publishEvent(author, { city: 'Ljubljana', day: 20, startTime: '19:00' }, { title: 'Riverside dinner' });
+  const event = await publishEvent(
+    author,
+    { city: 'Ljubljana', day: 20, startTime: '19:00' },
+    { title: 'Riverside dinner' },
+  );
   await attendEvent(attendee, event.id);
   return { author, attendee, event, path: `/posts/${event.id}` };
 }
@@ -20,7 +24,10 @@ test('an event entered on a New York device keeps its Berlin time', async ({ ope
   await page.getByRole('textbox', { name: 'Title' }).fill('Summer dinner');
   await page.getByRole('button', { name: /^City,/ }).tap();
   await page.getByRole('searchbox', { name: 'Search cities and towns' }).fill('Berlin');
-  await page.getByRole('button', { name: /^Berlin, .*Germany/ }).first().tap();
+  await page
+    .getByRole('button', { name: /^Berlin, .*Germany/ })
+    .first()
+    .tap();
   await page.getByRole('button', { name: /^Date,/ }).tap();
   await page.getByLabel('Date', { exact: true }).fill(date);
   await page.getByRole('button', { name: 'Confirm' }).tap();
@@ -49,7 +56,9 @@ test('a member says they are going and sees who else is', async ({ openApp }) =>
 test('an event is added to the calendar at its start time', async ({ openApp }) => {
   const { attendee, event, path } = await publishAttendedEvent();
   const page = await openApp(attendee, path);
-  const calendarEntry = page.waitForEvent('console', (message) => message.text().startsWith('Calendar event'));
+  const calendarEntry = page.waitForEvent('console', (message) =>
+    message.text().startsWith('Calendar event'),
+  );
 
   await page.getByRole('button', { name: 'Add to calendar' }).tap();
 

@@ -46,5 +46,7 @@ test('a host’s offer opens as a request for the plan’s dates', async ({ open
 
   await expect(page).toHaveURL(/\/requests\//);
   const { data } = await listStayRequests({ client: host.client, query: { role: 'host' } });
-  expect(data.items).toMatchObject([{ status: 'pending', checkIn: plan.travelFrom, checkOut: plan.travelTo }]);
+  expect(data.items).toMatchObject([
+    { status: 'pending', checkIn: plan.travelFrom, checkOut: plan.travelTo },
+  ]);
 });

@@ -51,9 +51,18 @@ defineScreens('community', [
     prepare: pressButtons('Options for Amara', 'Edit reply'),
   },
   { name: 'composer', member: 'amara', path: '/post-composer', states: ['offline'] },
-  { name: 'composer-event-errors', member: 'amara', path: '/post-composer?kind=event', prepare: pressButtons('Share event') },
+  {
+    name: 'composer-event-errors',
+    member: 'amara',
+    path: '/post-composer?kind=event',
+    prepare: pressButtons('Share event'),
+  },
   { name: 'composer-hidden-city', member: 'farah', path: '/post-composer?kind=travel&placeId=2267057' },
-  { name: 'composer-edit-event', member: 'ines', path: buildPostPath('lisbonDinner', '/post-composer?postId=:postId') },
+  {
+    name: 'composer-edit-event',
+    member: 'ines',
+    path: buildPostPath('lisbonDinner', '/post-composer?postId=:postId'),
+  },
   {
     name: 'composer-edit-photos',
     member: 'ines',

@@ -80,7 +80,8 @@ components:
         id: { type: string, format: uuid }
         listing: { $ref: '#/components/schemas/ListingSummary' }
         note: { type: string }
-        available: { type: boolean, description: Whether the listing can still be requested for the plan's dates. }
+        available:
+          { type: boolean, description: Whether the listing can still be requested for the plan's dates. }
         requestId:
           type: string
           format: uuid

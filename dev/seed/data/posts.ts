@@ -45,7 +45,9 @@ export const seedPosts = {
       body: 'Mornings are booked, afternoons are free. I’d love to see the coast this time.',
     },
     replies: [['beatriz', 'Come on the radio show while you’re here!']],
-    offers: [['cascaisRoom', 'If it’s the coast you want, stay with us. The train gets you to town in 40 minutes.']],
+    offers: [
+      ['cascaisRoom', 'If it’s the coast you want, stay with us. The train gets you to town in 40 minutes.'],
+    ],
   },
   translatorQuestion: {
     author: 'kwame',
@@ -125,7 +127,10 @@ export const seedPosts = {
     author: 'mateo',
     hoursAgo: 120,
     travel: { city: 'Lisbon, Portugal', fromDay: 85, toDay: 92 },
-    content: { title: 'A week of counting pedestrians', body: 'It’s more fun than it sounds. Join me for an hour.' },
+    content: {
+      title: 'A week of counting pedestrians',
+      body: 'It’s more fun than it sounds. Join me for an hour.',
+    },
   },
   pumpMilestone: {
     author: 'amara',

@@ -14,7 +14,10 @@ describe('formatEventTime', () => {
 
 describe('getEventStayDates', () => {
   it('covers the night of a one-day event', () => {
-    expect(getEventStayDates(buildEvent(), '2099-01-01')).toEqual({ checkIn: '2099-07-10', checkOut: '2099-07-11' });
+    expect(getEventStayDates(buildEvent(), '2099-01-01')).toEqual({
+      checkIn: '2099-07-10',
+      checkOut: '2099-07-11',
+    });
   });
 
   it('leaves out the days that have passed', () => {

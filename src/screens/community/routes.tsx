@@ -9,7 +9,8 @@ import { ReplyEditorScreen } from './detail/ReplyEditorScreen';
 export type CommunityParams = {
   PostDetail: { postId: string };
   PostComposer:
-    { postId?: string; kind?: PostKind; placeId?: number; travelFrom?: string; travelTo?: string } | undefined;
+    | { postId?: string; kind?: PostKind; placeId?: number; travelFrom?: string; travelTo?: string }
+    | undefined;
   ReplyEditor: { postId: string; replyId: string };
   Attendees: { postId: string };
 };

@@ -76,7 +76,12 @@ function OfferForm({ postId, state: { listings, offer }, children }: OfferFormPr
   }
 
   return (
-    <FormScreen form={form} header={header} submitLabel={offer ? 'Save changes' : 'Send offer'} onSubmit={submitOffer}>
+    <FormScreen
+      form={form}
+      header={header}
+      submitLabel={offer ? 'Save changes' : 'Send offer'}
+      onSubmit={submitOffer}
+    >
       {children}
       <OptionCards
         label="Your place"

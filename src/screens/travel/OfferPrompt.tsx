@@ -36,9 +36,19 @@ export function OfferPrompt({ plan }: { plan: TravelPlan }) {
 
   if (data?.offer) {
     return (
-      <Notice tone="success" title="Offer sent" message={`${travellerName} can now send you a request for these dates.`}>
+      <Notice
+        tone="success"
+        title="Offer sent"
+        message={`${travellerName} can now send you a request for these dates.`}
+      >
         <ButtonRow>
-          <Button compact variant="danger" label="Withdraw" busy={withdrawal.isPending} onPress={confirmWithdrawal} />
+          <Button
+            compact
+            variant="danger"
+            label="Withdraw"
+            busy={withdrawal.isPending}
+            onPress={confirmWithdrawal}
+          />
           <Button compact variant="outline" label="Edit offer" onPress={openForm} />
         </ButtonRow>
       </Notice>
@@ -47,7 +57,11 @@ export function OfferPrompt({ plan }: { plan: TravelPlan }) {
   if (!data?.listings.length) return null;
 
   return (
-    <Notice icon="home" title={`Host ${travellerName}?`} message="You have a place nearby that’s open on these dates.">
+    <Notice
+      icon="home"
+      title={`Host ${travellerName}?`}
+      message="You have a place nearby that’s open on these dates."
+    >
       <Button compact label="Offer your place" onPress={openForm} />
     </Notice>
   );

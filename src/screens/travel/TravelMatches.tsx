@@ -69,7 +69,10 @@ function StayMatches({ plan, matches: { offers, listings } }: SectionProps) {
   );
 }
 
-function MemberMatches({ plan, matches: { overlappingPlans, nearbyMembers, nearbyMemberCount } }: SectionProps) {
+function MemberMatches({
+  plan,
+  matches: { overlappingPlans, nearbyMembers, nearbyMemberCount },
+}: SectionProps) {
   const navigation = useStackNavigation();
   return (
     <>

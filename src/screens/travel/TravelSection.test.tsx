@@ -12,7 +12,14 @@ const listing = buildListingSummary();
 describe('for the traveller', () => {
   function renderOffers(...offers: Partial<HostOffer>[]) {
     const matches: TravelMatches = {
-      offers: offers.map((offer) => ({ id: 'offer-id', listing, note: '', available: true, createdAt: '2027-01-05T12:00:00Z', ...offer })),
+      offers: offers.map((offer) => ({
+        id: 'offer-id',
+        listing,
+        note: '',
+        available: true,
+        createdAt: '2027-01-05T12:00:00Z',
+        ...offer,
+      })),
       listings: [],
       overlappingPlans: [],
       nearbyMembers: [],
@@ -27,7 +34,11 @@ describe('for the traveller', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Request this stay' }));
 
-    expect(onNavigate).toHaveBeenCalledWith('RequestForm', { listingId: listing.id, checkIn: '2099-05-03', checkOut: '2099-05-07' });
+    expect(onNavigate).toHaveBeenCalledWith('RequestForm', {
+      listingId: listing.id,
+      checkIn: '2099-05-03',
+      checkOut: '2099-05-07',
+    });
   });
 
   it('links an answered offer to its request', async () => {

@@ -39,7 +39,12 @@ export function EventFields({ form }: { form: PostForm }) {
             />
           </View>
           <View style={styles.time}>
-            <TimeField label="End time" placeholder="Optional" onClear={() => endTime.onChange('')} {...endTime} />
+            <TimeField
+              label="End time"
+              placeholder="Optional"
+              onClear={() => endTime.onChange('')}
+              {...endTime}
+            />
           </View>
         </Row>
         <AppText variant="secondary" color="textMuted">

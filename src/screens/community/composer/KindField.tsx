@@ -13,7 +13,12 @@ export function KindField({ form }: { form: PostForm }) {
   const { value, onChange } = useFormField(form, 'kind');
   return (
     <Column gap="xs">
-      <Row wrap role="radiogroup" aria-label="Kind of post" style={{ columnGap: spacing.sm, rowGap: spacing.xs }}>
+      <Row
+        wrap
+        role="radiogroup"
+        aria-label="Kind of post"
+        style={{ columnGap: spacing.sm, rowGap: spacing.xs }}
+      >
         {zPostKind.options.map((kind) => (
           <Chip
             key={kind}

@@ -4,11 +4,16 @@ import { useViewer } from '@/stores/session';
 
 import type { PostForm } from './post-form';
 
-const HIDDEN_CITY_NOTE = 'Your profile hides your city, but everyone who can see this post will see this one.';
+const HIDDEN_CITY_NOTE =
+  'Your profile hides your city, but everyone who can see this post will see this one.';
 
 export function PlaceField({ form, label }: { form: PostForm; label: string }) {
   const { showLocation } = useViewer();
   return (
-    <PlacePicker label={label} privacyNote={showLocation ? undefined : HIDDEN_CITY_NOTE} {...useFormField(form, 'place')} />
+    <PlacePicker
+      label={label}
+      privacyNote={showLocation ? undefined : HIDDEN_CITY_NOTE}
+      {...useFormField(form, 'place')}
+    />
   );
 }

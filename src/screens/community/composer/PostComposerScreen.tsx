@@ -11,7 +11,9 @@ import type { ScreenProps } from '@/navigation/stack';
 import { usePostDetail } from '../use-post-detail';
 import { PostEditor } from './PostEditor';
 
-const prefillSchema = zPostInput.pick({ kind: true, placeId: true, travelFrom: true, travelTo: true }).partial();
+const prefillSchema = zPostInput
+  .pick({ kind: true, placeId: true, travelFrom: true, travelTo: true })
+  .partial();
 
 const skeleton = (
   <>
@@ -33,7 +35,11 @@ export function PostComposerScreen({ route: { params } }: ScreenProps<'PostCompo
 function ExistingPostEditor({ postId }: { postId: string }) {
   const { query, detail } = usePostDetail(postId);
   return (
-    <QueryScreen query={{ ...query, data: detail }} header={<Header back="close" title="Edit post" />} skeleton={skeleton}>
+    <QueryScreen
+      query={{ ...query, data: detail }}
+      header={<Header back="close" title="Edit post" />}
+      skeleton={skeleton}
+    >
       {({ post, visibilityLocked }) => <PostEditor post={post} isVisibilityLocked={visibilityLocked} />}
     </QueryScreen>
   );
@@ -44,7 +50,9 @@ function PlacePostEditor({ placeId, prefill }: { placeId: number; prefill: Parti
   return (
     <QueryScreen query={query} header={<Header back="close" title="New post" />} skeleton={skeleton}>
       {(place) => (
-        <PostEditor post={{ ...prefill, place, title: prefill.kind === 'travel' ? `Visiting ${place.city}` : '' }} />
+        <PostEditor
+          post={{ ...prefill, place, title: prefill.kind === 'travel' ? `Visiting ${place.city}` : '' }}
+        />
       )}
     </QueryScreen>
   );

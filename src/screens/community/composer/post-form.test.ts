@@ -19,11 +19,14 @@ describe('postFormSchema', () => {
 });
 
 describe('buildPostInput', () => {
-  it.each(['2099-07-10T22:00', '2099-07-12T09:00', undefined])('keeps an unedited end of %s', (eventEndLocal) => {
-    const input = buildPostInput(buildFormValues(buildEvent({ eventEndLocal })), []);
+  it.each(['2099-07-10T22:00', '2099-07-12T09:00', undefined])(
+    'keeps an unedited end of %s',
+    (eventEndLocal) => {
+      const input = buildPostInput(buildFormValues(buildEvent({ eventEndLocal })), []);
 
-    expect(input).toMatchObject({ eventStartLocal: '2099-07-10T19:00', eventEndLocal });
-  });
+      expect(input).toMatchObject({ eventStartLocal: '2099-07-10T19:00', eventEndLocal });
+    },
+  );
 
   it('omits what was entered for another kind', () => {
     const input = buildPostInput({ ...buildFormValues(buildTravelPlan()), kind: 'question' }, []);

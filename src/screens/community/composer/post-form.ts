@@ -78,6 +78,10 @@ export function buildPostInput(values: PostFormValues, photoKeys: string[]): Pos
     visibility,
     photoKeys,
     ...(kind === 'event' && { placeId: place?.id, ...getEventTimes(values) }),
-    ...(kind === 'travel' && { placeId: place?.id, travelFrom: travelDates.start, travelTo: travelDates.end }),
+    ...(kind === 'travel' && {
+      placeId: place?.id,
+      travelFrom: travelDates.start,
+      travelTo: travelDates.end,
+    }),
   };
 }

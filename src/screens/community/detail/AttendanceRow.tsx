@@ -53,5 +53,10 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.sm,
   },
   avatars: { paddingRight: AVATAR_OVERLAP },
-  avatar: { marginRight: -AVATAR_OVERLAP, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.pill },
+  avatar: {
+    marginRight: -AVATAR_OVERLAP,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+  },
 }));

@@ -5,7 +5,14 @@ import type { Post, PostDetail } from '@/api/generated';
 import { listPostsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useExploreFilters } from '@/stores/explore';
 import { apiMock, buildErrorBody, renderScreen } from '@/testing';
-import { berlin, buildEvent, buildPost, buildPostDetail, buildReply, viewerSummary } from '@/testing/post-builders';
+import {
+  berlin,
+  buildEvent,
+  buildPost,
+  buildPostDetail,
+  buildReply,
+  viewerSummary,
+} from '@/testing/post-builders';
 
 import { PostDetailScreen } from './PostDetailScreen';
 

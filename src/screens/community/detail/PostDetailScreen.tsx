@@ -47,8 +47,15 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
         ) : (
           <Screen
             avoidKeyboard
-            header={<Header back title={postKinds[post.kind].label} trailing={<PostMenuButton post={post} />} />}
-            footer={<ReplyComposer postId={postId} onSent={() => listRef.current?.scrollToEnd({ animated: true })} />}
+            header={
+              <Header back title={postKinds[post.kind].label} trailing={<PostMenuButton post={post} />} />
+            }
+            footer={
+              <ReplyComposer
+                postId={postId}
+                onSent={() => listRef.current?.scrollToEnd({ animated: true })}
+              />
+            }
           >
             <PagedList
               ref={listRef}

@@ -22,7 +22,11 @@ export function ReplyEditorScreen({ route }: ScreenProps<'ReplyEditor'>) {
           <ReplyForm reply={reply} />
         ) : (
           <Screen header={header}>
-            <EmptyState icon="eye-off-outline" title="No longer available" message="This reply was deleted." />
+            <EmptyState
+              icon="eye-off-outline"
+              title="No longer available"
+              message="This reply was deleted."
+            />
           </Screen>
         )
       }

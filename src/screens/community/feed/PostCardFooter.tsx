@@ -27,7 +27,9 @@ export function PostCardFooter({ post, onOpen }: FooterProps) {
   return (
     <FooterRow post={post} onOpen={onOpen}>
       {post.ended && <Tag label="Ended" tone="neutral" />}
-      {post.kind === 'question' && !isOwn && <Chip label="Answer" icon="arrow-undo-outline" onPress={onOpen} />}
+      {post.kind === 'question' && !isOwn && (
+        <Chip label="Answer" icon="arrow-undo-outline" onPress={onOpen} />
+      )}
       {post.kind === 'opportunity' && !isOwn && (
         <Chip label="Get in touch" icon="paper-plane-outline" onPress={openChat} />
       )}
