@@ -12,6 +12,8 @@ WHERE status = 'approved' AND directory_visible AND name <> '';
 CREATE VIEW active_hosts AS
 SELECT host_id AS member_id FROM listings WHERE status = 'published' AND accepting_guests;
 
+CREATE INDEX listings_active_host_idx ON listings (host_id) WHERE status = 'published' AND accepting_guests;
+
 -- Splits text into words without case or accents. Spaces and the characters . , ' " ( ) / - separate
 -- words. Any other symbol, such as % or _, is a word of its own, as is each CJK character.
 CREATE FUNCTION split_search_words(value text) RETURNS SETOF text

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
+import { useTheme } from '@/theme';
 
 type DirectoryCardProps = {
   member: MemberSummary;
@@ -15,11 +16,19 @@ type DirectoryCardProps = {
   onPress?: () => void;
 };
 
-export function DirectoryCard({ member, hosting = false, ...rowProps }: DirectoryCardProps) {
+/** With large text it omits `trailing`, to leave the text its width. */
+export function DirectoryCard({ member, hosting = false, trailing, onPress }: DirectoryCardProps) {
+  const { isLargeText } = useTheme();
   const { city, organization } = member;
   return (
     <Card padding="md">
-      <MemberRow member={member} subtitle={organization} avatarSize={56} {...rowProps}>
+      <MemberRow
+        member={member}
+        subtitle={organization}
+        avatarSize={56}
+        trailing={!isLargeText && trailing}
+        onPress={onPress}
+      >
         {(city || hosting) && (
           <Row gap="xs">
             {city && <Icon inline name="location-outline" size={15} color="textMuted" />}

@@ -1,8 +1,11 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { ReviewFormScreen } from './ReviewFormScreen';
+import { ReviewsScreen } from './ReviewsScreen';
 
 export type ReviewsParams = {
   ReviewForm: { requestId: string };
-  Reviews: { listingId?: string; memberId?: string };
+  Reviews: { listingId?: string; memberId?: string } | undefined;
 };
 
 export const reviewsPaths: RoutePaths<ReviewsParams> = {
@@ -10,4 +13,9 @@ export const reviewsPaths: RoutePaths<ReviewsParams> = {
   Reviews: 'reviews',
 };
 
-export const reviewsScreens = <></>;
+export const reviewsScreens = (
+  <>
+    <Stack.Screen name="ReviewForm" component={ReviewFormScreen} />
+    <Stack.Screen name="Reviews" component={ReviewsScreen} />
+  </>
+);
