@@ -33,3 +33,10 @@ export async function addVirtualAuthenticator(page: Page) {
     },
   });
 }
+
+export async function signOut(page: Page) {
+  await page.getByRole('tab', { name: /^Me\b/ }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Continue with email' }).waitFor();
+}

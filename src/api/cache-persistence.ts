@@ -1,40 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
-  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { queryClient } from './query-client';
-
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-/** Android cannot read back an AsyncStorage value over 2 MB. */
-const MAX_CHARACTER_COUNT = 900_000;
-
-type StoredQuery = PersistedClient['clientState']['queries'][number];
-
-/** An AxiosError serializes its request headers, which hold the session token. */
-function removeFailure(query: StoredQuery): StoredQuery {
-  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
-}
-
-/** Keeps the most recently fetched queries that fit in one stored value. */
-export function serializeCache(cache: PersistedClient): string {
-  let remainingCharacterCount = MAX_CHARACTER_COUNT;
-  const queries = cache.clientState.queries
-    .filter((query) => cache.timestamp - query.state.dataUpdatedAt <= MAX_AGE_MS)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .map(removeFailure)
-    .filter((query) => {
-      const characterCount = JSON.stringify(query).length;
-      if (characterCount > remainingCharacterCount) return false;
-      remainingCharacterCount -= characterCount;
-      return true;
-    });
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
-}
+import { MAX_AGE_MS, serializeCache } from './serialize-cache';
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,

@@ -2,25 +2,22 @@ import Constants from 'expo-constants';
 
 import type { CrashReportsAdapter } from '../crash-reports';
 
-// Firebase is linked only into builds that have its configuration files, and throws on import otherwise.
-// Creating the instance installs its handler for uncaught JavaScript errors.
-async function loadReporter(): Promise<((error: Error) => void) | undefined> {
-  if (!Constants.expoConfig?.extra?.hasFirebase) return undefined;
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
-  const crashlytics = getCrashlytics();
-  return (error) => recordError(crashlytics, error);
-}
-
-/** A failed report must change nothing for the member. */
-function ignoreFailure(): undefined {}
-
 export function createCrashReports(): CrashReportsAdapter {
-  const reporter = loadReporter().catch(ignoreFailure);
+  // Firebase is linked only into builds that have its configuration files, and throws on import otherwise.
+  if (!Constants.expoConfig?.extra?.hasFirebase) return { recordError: () => undefined };
+
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const firebase: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
+  // Creating the instance also installs its handler for uncaught JavaScript errors.
+  const crashlytics = firebase.getCrashlytics();
+
   return {
     recordError(error) {
-      reporter
-        .then((sendReport) => sendReport?.(error instanceof Error ? error : new Error(String(error))))
-        .catch(ignoreFailure);
+      try {
+        firebase.recordError(crashlytics, error instanceof Error ? error : new Error(String(error)));
+      } catch {
+        // A failed report must change nothing for the member.
+      }
     },
   };
 }

@@ -2,15 +2,18 @@ import { create, get, isSupported } from 'react-native-passkeys';
 
 import type { PasskeysAdapter, WebAuthnJson } from '../passkeys';
 
-/** The library reports these outcomes only in an error's text, which differs between iOS and Android. */
-const NO_CREDENTIAL_PATTERN = /cancel|NoCredentials/i;
+/** The library names the outcome in the error's `code` on iOS and in its `message` on Android. */
+function isNoCredentialError(error: unknown): boolean {
+  const { code, message } = error as { code?: string; message?: string };
+  return /cancel|NoCredentials/i.test(`${code} ${message}`);
+}
 
 async function resolveCredential(request: Promise<object | null>): Promise<WebAuthnJson | null> {
   try {
     const credential = await request;
     return credential && { ...credential };
   } catch (error) {
-    if (NO_CREDENTIAL_PATTERN.test(String(error))) return null;
+    if (isNoCredentialError(error)) return null;
     throw error;
   }
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { getSecurityOverviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { SubmitButton } from '@/components/form';
+import { FieldError, SubmitButton } from '@/components/form';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/overlay';
@@ -19,7 +19,7 @@ export function PasskeyOffer() {
   const { passkeys } = useAdapters();
   const isDue = usePasskeyOfferStore((state) => state.isDue) && passkeys.isSupported();
   const { data: overview } = useQuery({ ...getSecurityOverviewOptions(), enabled: isDue });
-  const [addPasskey, isAdding] = useAddPasskey();
+  const { addPasskey, isAdding, errorMessage } = useAddPasskey();
   const passkeyCount = isDue ? overview?.passkeys.length : undefined;
 
   useEffect(() => {
@@ -28,6 +28,7 @@ export function PasskeyOffer() {
 
   const footer = (
     <Column gap="xs">
+      <FieldError announce message={errorMessage} maxScale={1.3} />
       <SubmitButton icon="finger-print" label="Add a passkey" busy={isAdding} onPress={addPasskey} />
       <Button variant="text" label="Not now" onPress={dismissPasskeyOffer} />
     </Column>

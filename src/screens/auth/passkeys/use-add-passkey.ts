@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getErrorMessage, hasErrorCode, invalidateTags } from '@/api';
 import { createPasskey, createRegistrationChallenge } from '@/api/generated';
 import { showToast } from '@/components/overlay';
@@ -9,11 +11,13 @@ import { getDeviceName } from '../device-name';
 const SYSTEM_FAILURE_MESSAGE =
   'This phone couldn’t make a passkey. It may have one already, or need a screen lock.';
 
-/** Registers a passkey for this device and reports the outcome in a toast. A cancellation is silent. */
+/** Registers a passkey for this device. A cancellation is not an error. */
 export function useAddPasskey() {
   const { passkeys } = useAdapters();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
-  return useExclusiveAction(async () => {
+  const [addPasskey, isAdding] = useExclusiveAction(async () => {
+    setErrorMessage(undefined);
     try {
       const { data: challenge } = await createRegistrationChallenge();
       const credential = await passkeys.createCredential(challenge.options);
@@ -22,10 +26,11 @@ export function useAddPasskey() {
       await invalidateTags('auth');
       showToast('Passkey added');
     } catch (error) {
-      showToast(
+      setErrorMessage(
         hasErrorCode(error, 'unexpected_error') ? SYSTEM_FAILURE_MESSAGE : getErrorMessage(error),
-        'error',
       );
     }
   });
+
+  return { addPasskey, isAdding, errorMessage };
 }

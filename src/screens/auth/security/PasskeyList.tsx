@@ -1,5 +1,5 @@
 import { deletePasskey, type Passkey } from '@/api/generated';
-import { SubmitButton } from '@/components/form';
+import { FieldError, SubmitButton } from '@/components/form';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { MenuGroup } from '@/components/MenuGroup';
@@ -44,7 +44,7 @@ function PasskeyRow({ passkey }: { passkey: Passkey }) {
 
 export function PasskeyList({ passkeys }: { passkeys: Passkey[] }) {
   const isSupported = useAdapters().passkeys.isSupported();
-  const [addPasskey, isAdding] = useAddPasskey();
+  const { addPasskey, isAdding, errorMessage } = useAddPasskey();
 
   return (
     <Column gap="md">
@@ -60,6 +60,7 @@ export function PasskeyList({ passkeys }: { passkeys: Passkey[] }) {
           />
         )}
       </MenuGroup>
+      <FieldError announce message={errorMessage} />
       {isSupported ? (
         <SubmitButton
           compact
