@@ -13,7 +13,7 @@ import { communityScreens } from '@/screens/community/routes';
 import { exploreScreens } from '@/screens/explore/routes';
 import { listingsScreens } from '@/screens/listings/routes';
 import { meScreens } from '@/screens/me/routes';
-import { membersScreens } from '@/screens/members/routes';
+import { membersScreens, profileSetupScreen } from '@/screens/members/routes';
 import { moderationScreens } from '@/screens/moderation/routes';
 import { notificationsScreens } from '@/screens/notifications/routes';
 import { reviewsScreens } from '@/screens/reviews/routes';
@@ -34,6 +34,13 @@ const screensByAccess = {
   unapproved: (
     <>
       {unapprovedScreens}
+      {accountScreens}
+    </>
+  ),
+  // The first admin is approved without an application, so has no name yet.
+  unnamed: (
+    <>
+      {profileSetupScreen}
       {accountScreens}
     </>
   ),
@@ -59,9 +66,17 @@ const screensByAccess = {
   ),
 };
 
+const firstRouteByAccess = {
+  signedOut: 'Welcome',
+  unapproved: 'MemberStatus',
+  unnamed: 'ProfileSetup',
+  approved: 'Tabs',
+} as const;
+
 function getAccessLevel(viewer: Viewer | undefined): keyof typeof screensByAccess {
   if (!viewer) return 'signedOut';
-  return viewer.status === 'approved' ? 'approved' : 'unapproved';
+  if (viewer.status !== 'approved') return 'unapproved';
+  return viewer.name ? 'approved' : 'unnamed';
 }
 
 export function RootNavigator({ viewer }: { viewer?: Viewer }) {
@@ -78,7 +93,7 @@ export function RootNavigator({ viewer }: { viewer?: Viewer }) {
     <ViewerContext value={viewer}>
       <NavigationContainer
         ref={navigationRef}
-        linking={buildLinking(accessLevel === 'unapproved' ? 'MemberStatus' : 'Tabs')}
+        linking={buildLinking(firstRouteByAccess[accessLevel])}
         theme={theme}
         onReady={handleReady}
       >
