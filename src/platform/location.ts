@@ -5,6 +5,9 @@ export interface LocationAdapter {
   isPermissionDenied(): Promise<boolean>;
   /** Shows the system prompt if necessary, and resolves to whether the permission is granted. */
   requestPermission(): Promise<boolean>;
-  /** Rejects when location services are off. */
+  /**
+   * Rounded to about 1 km, because the server receives the bounds of a map centred on it. Rejects when
+   * location services are off.
+   */
   getPosition(): Promise<Point>;
 }

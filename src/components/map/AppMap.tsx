@@ -29,16 +29,7 @@ export function AppMap({ label, camera, style, ...mapViewProps }: AppMapProps) {
     appliedCamera.current = camera;
   }, [camera]);
 
-  if (!map.isAvailable) {
-    return (
-      <View style={[styles.frame, styles.placeholder, style]}>
-        <Icon name="map-outline" size={32} color="textMuted" />
-        <AppText variant="secondary" color="textMuted" align="center">
-          Maps aren’t available in this version of the app.
-        </AppText>
-      </View>
-    );
-  }
+  if (!map.isAvailable) return <MapPlaceholder style={style} />;
 
   return (
     <View
@@ -66,6 +57,18 @@ export function AppMap({ label, camera, style, ...mapViewProps }: AppMapProps) {
       )}
     </View>
   );
+}
+
+export function MapPlaceholder({ style }: Pick<AppMapProps, 'style'>) {
+  const styles = useStyles();
+    return (
+      <View style={[styles.frame, styles.placeholder, style]}>
+        <Icon name="map-outline" size={32} color="textMuted" />
+        <AppText variant="secondary" color="textMuted" align="center">
+          Maps aren’t available in this version of the app.
+        </AppText>
+      </View>
+    );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({

@@ -4,6 +4,10 @@ import type { LocationAdapter } from '../location';
 
 const MAX_POSITION_AGE_MS = 10 * 60 * 1000;
 
+function roundCoordinate(degrees: number) {
+  return Math.round(degrees * 100) / 100;
+}
+
 export const location: LocationAdapter = {
   async isPermissionDenied() {
     const { status } = await Location.getForegroundPermissionsAsync();
@@ -19,6 +23,6 @@ export const location: LocationAdapter = {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }));
-    return { lat: coords.latitude, lng: coords.longitude };
+    return { lat: roundCoordinate(coords.latitude), lng: roundCoordinate(coords.longitude) };
   },
 };

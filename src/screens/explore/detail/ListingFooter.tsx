@@ -22,7 +22,7 @@ type ListingFooterProps = {
 
 export function ListingFooter({ listing, unavailableReason, selection }: ListingFooterProps) {
   const navigation = useStackNavigation();
-  const guests = useExploreFilters((filters) => filters.guests);
+  const guests = useExploreFilters((filters) => Math.min(filters.guests, listing.capacity));
   const isHost = useViewer().id === listing.host.id;
   const { id: listingId, nextAvailable } = listing;
 

@@ -1,11 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { MapPlaceholder } from '@/components/map/AppMap';
 import { QueryContent } from '@/components/QueryContent';
 import { SkeletonBlock } from '@/components/Skeleton';
+import { useAdapters } from '@/platform';
 import { setExploreFilters, useExploreFilters } from '@/stores/explore';
 
 import { ListingMap } from './ListingMap';
 import { useMapCamera } from './use-map-camera';
 
 export function ExploreMap() {
+  return useAdapters().map.isAvailable ? <CenteredMap /> : <MapPlaceholder style={StyleSheet.absoluteFill} />;
+}
+
+function CenteredMap() {
   const searchedPlace = useExploreFilters((filters) => filters.place);
   const { camera, setCamera, showAllListings, allListingsQuery } = useMapCamera(searchedPlace);
 
