@@ -44,11 +44,16 @@ test('a search by city, dates and guests carries through to the request form', a
   await expect(page.getByRole('button', { name: /Sleeps \d/ })).toHaveText([/Harbour loft for four/]);
   await page.getByRole('button', { name: 'Harbour loft for four' }).click();
   await page.getByRole('button', { name: 'Request stay' }).click();
-  await expect(page).toHaveURL(new RegExp(`request\\?checkIn=${nextMonth}-12&checkOut=${nextMonth}-15&guests=2`));
+  await expect(page).toHaveURL(
+    new RegExp(`request\\?checkIn=${nextMonth}-12&checkOut=${nextMonth}-15&guests=2`),
+  );
 });
 
 test('a marker of stacked pins opens each of its listings', async ({ openApp }) => {
-  const place = await publishInTown('Tromsø', [{ title: 'Upstairs cabin room' }, { title: 'Downstairs cabin room' }]);
+  const place = await publishInTown('Tromsø', [
+    { title: 'Upstairs cabin room' },
+    { title: 'Downstairs cabin room' },
+  ]);
   const page = await openApp(await createMember('Elif Guest'), '/explore');
 
   await selectCity(page, 'tromso', place.label);

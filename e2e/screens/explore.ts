@@ -34,7 +34,9 @@ async function pressMarkerInLisbon(page: Page, name: string) {
 }
 
 function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
 const explore = { member: 'amara', path: '/explore' };
@@ -56,7 +58,10 @@ defineScreens('explore', [
     prepare: async (page) => {
       await openMap(page, 'Dublin, Ireland');
       await page.getByRole('button', { name: 'Show all' }).click();
-      await page.getByRole('button', { name: /^\d+ stays$/ }).first().waitFor();
+      await page
+        .getByRole('button', { name: /^\d+ stays$/ })
+        .first()
+        .waitFor();
     },
   },
   { ...detail, name: 'detail', states: ['loading', 'error', 'offline', 'unavailable'] },

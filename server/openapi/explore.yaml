@@ -4,8 +4,8 @@ paths:
       operationId: listListings
       tags: [explore]
       description: |
-        Lists the published listings that pass the filters, newest first. `approxLat` and `approxLng`
-        together select the listings that share one approximate point.
+        Lists the published listings that pass the filters: nearest first with `placeId`, and otherwise
+        newest first. `approxLat` and `approxLng` together select the listings at one approximate point.
       parameters:
         - $ref: '#/components/parameters/SearchPlaceId'
         - $ref: '#/components/parameters/SearchCheckIn'

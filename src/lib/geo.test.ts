@@ -15,7 +15,12 @@ test('finds the centre of bounds that cross the antimeridian', () => {
 });
 
 test('normalizes bounds wider than the world to the world', () => {
-  expect(normalizeBounds({ south: -95, west: -200, north: 95, east: 170 })).toEqual({ south: -90, west: -180, north: 90, east: 180 });
+  expect(normalizeBounds({ south: -95, west: -200, north: 95, east: 170 })).toEqual({
+    south: -90,
+    west: -180,
+    north: 90,
+    east: 180,
+  });
 });
 
 test('bounds around a pole cover every longitude', () => {

@@ -60,7 +60,7 @@ const listings = {
     placeType: 'entire_home',
     capacity: 4,
     city: 'Lisbon, Portugal',
-    lat: 38.7178,
+    lat: 38.7188,
     lng: -9.1306,
     address: 'Beco do Limoeiro Velho 3',
     arrivalInstructions: 'The key box is behind the flowerpot. The code is 2741.',

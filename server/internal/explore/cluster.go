@@ -41,7 +41,7 @@ func (h *Handler) findClusters(ctx context.Context, bounds geo.Bounds, filter Fi
 			return nil, err
 		}
 		for _, row := range rows {
-			clusters = insertCluster(clusters, cluster(row), bounds)
+			clusters = insertCluster(clusters, cluster(row), bounds.ComputeLngSpan()/maxColumnCount)
 		}
 	}
 	return clusters, nil
@@ -52,11 +52,12 @@ func computeCellSize(spanDegrees, maxCellCount float64) float64 {
 	return math.Exp2(math.Ceil(math.Log2(max(spanDegrees/maxCellCount, minCellDegrees))))
 }
 
-// insertCluster appends added, after merging into it each cluster that it overlaps on a map of mapBounds.
-func insertCluster(clusters []cluster, added cluster, mapBounds geo.Bounds) []cluster {
-	markerWidth := mapBounds.ComputeLngSpan() / maxColumnCount
-	markerHeight := (mapBounds.North - mapBounds.South) / maxRowCount
+// insertCluster appends added, after merging into it each cluster whose marker it overlaps.
+// markerWidth is in degrees of longitude.
+func insertCluster(clusters []cluster, added cluster, markerWidth float64) []cluster {
 	center := added.getCenter()
+	// The Mercator projection stretches latitudes by the inverse of their cosine.
+	markerHeight := markerWidth * math.Cos(center.Lat*math.Pi/180)
 	index := slices.IndexFunc(clusters, func(other cluster) bool {
 		otherCenter := other.getCenter()
 		return math.Abs(otherCenter.Lng-center.Lng) < markerWidth && math.Abs(otherCenter.Lat-center.Lat) < markerHeight
@@ -65,7 +66,7 @@ func insertCluster(clusters []cluster, added cluster, mapBounds geo.Bounds) []cl
 		return append(clusters, added)
 	}
 	merged := mergeClusters(clusters[index], added)
-	return insertCluster(slices.Delete(clusters, index, index+1), merged, mapBounds)
+	return insertCluster(slices.Delete(clusters, index, index+1), merged, markerWidth)
 }
 
 func mergeClusters(a, b cluster) cluster {

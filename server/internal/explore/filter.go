@@ -9,7 +9,7 @@ import (
 
 // Filter narrows a search. A nil field matches every listing.
 type Filter struct {
-	// Center selects the listings whose approximate point is within 25 km.
+	// Center selects the listings whose approximate point is within 25 km, nearest first.
 	Center *geo.Point
 	// CheckIn and CheckOut select the listings that can be requested for these dates.
 	CheckIn, CheckOut *calendar.Date

@@ -15,15 +15,24 @@ import (
 	"porchlight/internal/pagination"
 )
 
-type listingPage = pagination.Page[pagination.TimeKey]
+// match is a listing's sort key: by DistanceKm in a search with a centre, and otherwise by CreatedAt.
+type match struct {
+	ID         uuid.UUID
+	CreatedAt  time.Time
+	DistanceKm float64
+}
 
-// ListListings returns a page of the listings that pass the filters, newest first.
+type listingPage = pagination.Page[match]
+
+var beforeFirstMatch = match{CreatedAt: pagination.NewestFirst.Time, DistanceKm: -1}
+
+// ListListings returns a page of the listings that pass the filters.
 func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequestObject) (api.ListListingsResponseObject, error) {
 	filter, err := parseListFilter(request.Params)
 	if err != nil {
 		return nil, err
 	}
-	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, pagination.NewestFirst)
+	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, beforeFirstMatch)
 	if err != nil {
 		return nil, err
 	}
@@ -33,9 +42,7 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 	if err != nil {
 		return nil, err
 	}
-	listingIDs, nextCursor := pagination.BuildPage(page, rows, func(row db.SearchListingsRow) (uuid.UUID, pagination.TimeKey) {
-		return row.ID, pagination.TimeKey{Time: row.CreatedAt, ID: row.ID}
-	})
+	listingIDs, nextCursor := pagination.BuildPage(page, rows, func(row match) (uuid.UUID, match) { return row.ID, row })
 	items, err := ListSummaries(ctx, h.Store.Queries, viewerID, listingIDs, now)
 	if err != nil {
 		return nil, err
@@ -54,15 +61,15 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 	return response, nil
 }
 
-// ListAvailableListings returns the newest listings that pass filter, at most limit of them.
+// ListAvailableListings returns the first listings that pass filter, at most limit of them.
 func ListAvailableListings(
 	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, filter Filter, limit int, now time.Time,
 ) ([]api.ListingSummary, error) {
-	rows, err := findMatches(ctx, queries, viewerID, filter, listingPage{After: pagination.NewestFirst, RowLimit: limit}, now)
+	rows, err := findMatches(ctx, queries, viewerID, filter, listingPage{After: beforeFirstMatch, RowLimit: limit}, now)
 	if err != nil {
 		return nil, err
 	}
-	listingIDs := lo.Map(rows, func(row db.SearchListingsRow, _ int) uuid.UUID { return row.ID })
+	listingIDs := lo.Map(rows, func(row match, _ int) uuid.UUID { return row.ID })
 	return ListSummaries(ctx, queries, viewerID, listingIDs, now)
 }
 
@@ -79,21 +86,24 @@ func parseListFilter(params api.ListListingsParams) (Filter, error) {
 
 func findMatches(
 	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, filter Filter, page listingPage, now time.Time,
-) ([]db.SearchListingsRow, error) {
+) ([]match, error) {
 	if filter.Center == nil {
-		return queries.SearchListings(ctx, db.SearchListingsParams{
+		rows, err := queries.SearchListings(ctx, db.SearchListingsParams{
 			ViewerID: viewerID, Now: now,
 			CheckIn: filter.CheckIn, CheckOut: filter.CheckOut, Guests: filter.Guests,
-			AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
+			AfterTime: page.After.CreatedAt, AfterID: page.After.ID, RowLimit: page.RowLimit,
 		})
+		return lo.Map(rows, func(row db.SearchListingsRow, _ int) match {
+			return match{ID: row.ID, CreatedAt: row.CreatedAt}
+		}), err
 	}
 	rows, err := queries.SearchNearbyListings(ctx, db.SearchNearbyListingsParams{
 		ViewerID: viewerID, Now: now,
 		CheckIn: filter.CheckIn, CheckOut: filter.CheckOut, Guests: filter.Guests, ExcludesOwn: filter.ExcludesOwn,
 		CenterLat: filter.Center.Lat, CenterLng: filter.Center.Lng, AtCenterOnly: filter.atCenterOnly,
-		AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		AfterDistanceKm: page.After.DistanceKm, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
-	return lo.Map(rows, func(row db.SearchNearbyListingsRow, _ int) db.SearchListingsRow {
-		return db.SearchListingsRow(row)
+	return lo.Map(rows, func(row db.SearchNearbyListingsRow, _ int) match {
+		return match{ID: row.ID, DistanceKm: row.DistanceKm}
 	}), err
 }

@@ -28,6 +28,16 @@ func TestSearchListsNewestFirst(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{newer.ID, older.ID}, app.CreateMember("Amara").SearchListingIDs(""))
 }
 
+func TestCitySearchListsNearestFirst(t *testing.T) {
+	t.Parallel()
+	host := servertest.Start(t).CreateMember("Inês")
+	inLisbon := host.PublishListing().ID
+	inAmadora := host.PublishListing(servertest.WithPlace(servertest.AmadoraPlaceID)).ID
+
+	assert.Equal(t, []uuid.UUID{inLisbon, inAmadora}, host.SearchListingIDs(buildPlaceQuery(servertest.LisbonPlaceID)))
+	assert.Equal(t, []uuid.UUID{inAmadora, inLisbon}, host.SearchListingIDs(buildPlaceQuery(servertest.AmadoraPlaceID)))
+}
+
 func TestPagesReturnEachListingOnce(t *testing.T) {
 	t.Parallel()
 	host := servertest.Start(t).CreateMember("Inês")

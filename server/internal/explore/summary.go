@@ -13,16 +13,7 @@ import (
 	"porchlight/internal/listing"
 )
 
-// ListHostListings returns the host's published listings that the viewer may see, newest first.
-func ListHostListings(ctx context.Context, queries *db.Queries, viewerID, hostID uuid.UUID, now time.Time) ([]api.ListingSummary, error) {
-	listingIDs, err := queries.ListPublishedListingIDsByHost(ctx, db.ListPublishedListingIDsByHostParams{ViewerID: viewerID, HostID: hostID})
-	if err != nil {
-		return nil, err
-	}
-	return ListSummaries(ctx, queries, viewerID, listingIDs, now)
-}
-
-// ListSummaries returns those of listingIDs that are published and that the viewer may see, newest first.
+// ListSummaries returns those of listingIDs that are published and that the viewer may see, in order.
 func ListSummaries(
 	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, listingIDs []uuid.UUID, now time.Time,
 ) ([]api.ListingSummary, error) {

@@ -61,14 +61,14 @@ export function AppMap({ label, camera, style, ...mapViewProps }: AppMapProps) {
 
 export function MapPlaceholder({ style }: Pick<AppMapProps, 'style'>) {
   const styles = useStyles();
-    return (
-      <View style={[styles.frame, styles.placeholder, style]}>
-        <Icon name="map-outline" size={32} color="textMuted" />
-        <AppText variant="secondary" color="textMuted" align="center">
-          Maps aren’t available in this version of the app.
-        </AppText>
-      </View>
-    );
+  return (
+    <View style={[styles.frame, styles.placeholder, style]}>
+      <Icon name="map-outline" size={32} color="textMuted" />
+      <AppText variant="secondary" color="textMuted" align="center">
+        Maps aren’t available in this version of the app.
+      </AppText>
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({

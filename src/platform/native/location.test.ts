@@ -18,7 +18,9 @@ test.each([
   [Location.PermissionStatus.UNDETERMINED, false],
   [Location.PermissionStatus.GRANTED, false],
 ])('isPermissionDenied for status %s is %s', async (status, expected) => {
-  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ status } as Location.LocationPermissionResponse);
+  jest
+    .mocked(Location.getForegroundPermissionsAsync)
+    .mockResolvedValue({ status } as Location.LocationPermissionResponse);
 
   expect(await location.isPermissionDenied()).toBe(expected);
 });

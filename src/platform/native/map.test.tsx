@@ -63,9 +63,13 @@ test('does not report a press on a marker as a press on the map', () => {
 
 test('reports where a marker is dropped', () => {
   const onDragEnd = jest.fn();
-  renderMap({ markers: [{ key: 'pin', label: 'Pin', point: { lat: 0, lng: 0 }, content: <></>, onDragEnd }] });
+  renderMap({
+    markers: [{ key: 'pin', label: 'Pin', point: { lat: 0, lng: 0 }, content: <></>, onDragEnd }],
+  });
 
-  fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', { nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+  fireEvent(screen.UNSAFE_getByType(Marker), 'dragEnd', {
+    nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
+  });
 
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });

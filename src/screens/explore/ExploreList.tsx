@@ -14,7 +14,7 @@ import { NoListings } from './NoListings';
 
 export function ExploreList({ onOpenFilter }: { onOpenFilter: (name: FilterName) => void }) {
   const filterQuery = buildFilterQuery(useExploreFilters());
-  const query = usePagedQuery({ ...listListingsInfiniteOptions({ query: filterQuery }), select: undefined });
+  const query = usePagedQuery(listListingsInfiniteOptions({ query: filterQuery }));
   const listRef = useRef<FlashListRef<ListingSummary>>(null);
   useScrollToTop(listRef);
 

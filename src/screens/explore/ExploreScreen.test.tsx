@@ -11,7 +11,9 @@ const lisbon = buildPlace();
 beforeEach(() => setExploreFilters({}));
 
 test('opens the listing of a card', async () => {
-  apiMock.onGet(/^\/listings/).reply(200, { items: [buildListingSummary({ id: 'loft', title: 'Brick loft' })] });
+  apiMock
+    .onGet(/^\/listings/)
+    .reply(200, { items: [buildListingSummary({ id: 'loft', title: 'Brick loft' })] });
   const { onNavigate } = renderScreen(ExploreScreen);
 
   await userEvent.press(await screen.findByRole('button', { name: /Brick loft/ }));
@@ -22,7 +24,9 @@ test('opens the listing of a card', async () => {
 test('searches in the selected city', async () => {
   apiMock.onGet(/^\/places/).reply(200, [lisbon]);
   apiMock.onGet('/listings?guests=1').reply(200, { items: [] });
-  apiMock.onGet(`/listings?placeId=${lisbon.id}&guests=1`).reply(200, { items: [buildListingSummary({ title: 'Tiled house' })] });
+  apiMock
+    .onGet(`/listings?placeId=${lisbon.id}&guests=1`)
+    .reply(200, { items: [buildListingSummary({ title: 'Tiled house' })] });
   renderScreen(ExploreScreen);
 
   await userEvent.press(screen.getByRole('button', { name: 'Anywhere' }));
@@ -59,7 +63,9 @@ test('offers a prefilled travel plan when a search finds nothing', async () => {
 
 test('loads the list on Retry after a failure', async () => {
   apiMock.onGet('/listings?guests=1').replyOnce(500, buildErrorBody('internal_error'));
-  apiMock.onGet('/listings?guests=1').replyOnce(200, { items: [buildListingSummary({ title: 'Brick loft' })] });
+  apiMock
+    .onGet('/listings?guests=1')
+    .replyOnce(200, { items: [buildListingSummary({ title: 'Brick loft' })] });
   renderScreen(ExploreScreen);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));

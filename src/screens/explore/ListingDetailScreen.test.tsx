@@ -47,7 +47,9 @@ test('replaces the row’s data when the listing is gone', async () => {
 test('carries the search’s dates and guests to the request form', async () => {
   const dates = { checkIn: '2099-03-12', checkOut: '2099-03-15' };
   setExploreFilters({ dates, guests: 2 });
-  const { onNavigate } = await renderListing({ availableNights: [{ start: '2099-03-12', end: '2099-03-14' }] });
+  const { onNavigate } = await renderListing({
+    availableNights: [{ start: '2099-03-12', end: '2099-03-14' }],
+  });
 
   await userEvent.press(screen.getByRole('button', { name: 'Request stay' }));
 
@@ -56,7 +58,10 @@ test('carries the search’s dates and guests to the request form', async () => 
 
 test('drops the parts of the search that the listing cannot satisfy', async () => {
   setExploreFilters({ dates: { checkIn: '2099-03-12', checkOut: '2099-03-16' }, guests: 5 });
-  const { onNavigate } = await renderListing({ capacity: 2, availableNights: [{ start: '2099-03-12', end: '2099-03-14' }] });
+  const { onNavigate } = await renderListing({
+    capacity: 2,
+    availableNights: [{ start: '2099-03-12', end: '2099-03-14' }],
+  });
 
   await userEvent.press(screen.getByRole('button', { name: 'Request stay' }));
 
@@ -70,7 +75,10 @@ test('carries the dates selected on the calendar to the request form', async () 
   await userEvent.press(screen.getByTestId('day-2099-03-22'));
   await userEvent.press(screen.getByRole('button', { name: 'Request stay' }));
 
-  expect(onNavigate).toHaveBeenCalledWith('RequestForm', expect.objectContaining({ checkIn: '2099-03-20', checkOut: '2099-03-22' }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    'RequestForm',
+    expect.objectContaining({ checkIn: '2099-03-20', checkOut: '2099-03-22' }),
+  );
 });
 
 test('offers its host the editor', async () => {

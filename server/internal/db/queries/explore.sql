@@ -1,3 +1,4 @@
+-- The subquery hides row_limit from the planner, which would otherwise plan every call anew.
 -- name: SearchListings :many
 SELECT listing.id, listing.created_at
 FROM searchable_listings(
@@ -5,27 +6,31 @@ FROM searchable_listings(
 ) AS listing
 WHERE (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY listing.created_at DESC, listing.id DESC
-LIMIT @row_limit::integer;
+LIMIT (SELECT @row_limit::integer);
 
--- A statement of its own, because an optional centre would keep a cached plan from using an index.
+-- The index orders by distance alone, so the inner query keeps the ties for the outer one to order by ID.
 -- name: SearchNearbyListings :many
-SELECT listing.id, listing.created_at
-FROM searchable_listings(
-    @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
-) AS listing
-WHERE is_nearby(listing.approx_lat, listing.approx_lng, @center_lat::float8, @center_lng::float8)
-  AND (NOT @at_center_only::boolean OR (listing.approx_lat, listing.approx_lng) = (@center_lat::float8, @center_lng::float8))
-  AND (NOT @excludes_own::boolean OR listing.host_id <> @viewer_id::uuid)
-  AND (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
-ORDER BY listing.created_at DESC, listing.id DESC
+SELECT nearest.id, nearest.distance_km
+FROM (
+    SELECT listing.id, listing.approx_lat, listing.approx_lng, measured.distance_km
+    FROM searchable_listings(
+        @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
+    ) AS listing
+    CROSS JOIN LATERAL (
+        SELECT (to_cartesian(listing.approx_lat, listing.approx_lng) <-> to_cartesian(@center_lat::float8, @center_lng::float8))::float8 AS distance_km
+    ) AS measured
+    WHERE to_cartesian(listing.approx_lat, listing.approx_lng) && cube_enlarge(to_cartesian(@center_lat::float8, @center_lng::float8), 25, 3)
+      AND (NOT @excludes_own::boolean OR listing.host_id <> @viewer_id::uuid)
+      AND (measured.distance_km, listing.id) > (@after_distance_km::float8, @after_id::uuid)
+    ORDER BY measured.distance_km
+    FETCH FIRST (@row_limit::integer) ROWS WITH TIES
+) AS nearest
+WHERE is_nearby(nearest.approx_lat, nearest.approx_lng, @center_lat::float8, @center_lng::float8)
+  AND (NOT @at_center_only::boolean OR nearest.distance_km = 0)
+ORDER BY nearest.distance_km, nearest.id
 LIMIT @row_limit::integer;
 
--- name: ListPublishedListingIDsByHost :many
-SELECT listing.id
-FROM published_listings(@viewer_id::uuid) AS listing
-WHERE listing.host_id = @host_id::uuid
-ORDER BY listing.created_at DESC, listing.id DESC;
-
+-- The subquery hides the array's length from the planner, so that one cached plan serves every call.
 -- name: ListListingSummaries :many
 SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key, listing.place_type, listing.capacity,
     listing.city, listing.country, listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
@@ -34,8 +39,8 @@ SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key
     sqlc.embed(member_summaries)
 FROM published_listings(@viewer_id::uuid) AS listing
 JOIN member_summaries ON member_summaries.id = listing.host_id
-WHERE listing.id = ANY(@listing_ids::uuid[])
-ORDER BY listing.created_at DESC, listing.id DESC;
+WHERE listing.id = ANY((SELECT @listing_ids::uuid[])::uuid[])
+ORDER BY array_position(@listing_ids::uuid[], listing.id);
 
 -- name: ClusterListings :many
 SELECT count(*)::integer AS listing_count,

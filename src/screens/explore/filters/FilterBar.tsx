@@ -48,4 +48,4 @@ export function FilterBar({ openFilter, onOpenFilterChange }: FilterBarProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ chips: { paddingBottom: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({ chips: { paddingBottom: spacing.xs } }));

@@ -105,7 +105,10 @@ test('a cluster zooms to its bounds', async () => {
 test('stacked pins list all their listings', async () => {
   mockMarkers({ lat: 1, lng: 2, count: 2 });
   apiMock.onGet('/listings?guests=1&approxLat=1&approxLng=2').reply(200, {
-    items: [buildListingSummary({ id: '1', title: 'Upstairs' }), buildListingSummary({ id: '2', title: 'Downstairs' })],
+    items: [
+      buildListingSummary({ id: '1', title: 'Upstairs' }),
+      buildListingSummary({ id: '2', title: 'Downstairs' }),
+    ],
   });
   renderScreen(ExploreMap, { viewer });
 
@@ -115,7 +118,9 @@ test('stacked pins list all their listings', async () => {
 });
 
 test('a build without a map shows a placeholder and never asks for location', async () => {
-  const { adapters } = renderScreen(ExploreMap, { adapters: { map: { isAvailable: false, View: FakeMapView } } });
+  const { adapters } = renderScreen(ExploreMap, {
+    adapters: { map: { isAvailable: false, View: FakeMapView } },
+  });
 
   expect(await screen.findByText(/Maps aren’t available/)).toBeOnTheScreen();
   expect(adapters.location.isPermissionDenied).not.toHaveBeenCalled();

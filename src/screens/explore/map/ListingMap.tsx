@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Bounds, MapMarker } from '@/api/generated';
 import { listMapMarkersOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -58,7 +58,7 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
         circle={selectedMarker && { center: selectedMarker, radiusKm: APPROXIMATE_RADIUS_KM }}
         onPress={() => setSelectedListingId(undefined)}
         onBoundsChange={(bounds) => setVisibleBounds(normalizeBounds(bounds))}
-        style={StyleSheet.absoluteFill}
+        style={styles.map}
       />
       <View style={styles.overlay}>
         <LocateButton onLocate={(position) => onCameraChange(getCityBounds(position))} />
@@ -81,6 +81,7 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
 }
 
 const useStyles = createStyles(({ shadows, spacing }) => ({
+  map: { flex: 1, marginTop: spacing.xs },
   overlay: {
     position: 'absolute',
     right: spacing.md,

@@ -14,7 +14,7 @@ import { buildFilterQuery, useExploreFilters } from '@/stores/explore';
 export function StackedListingsSheet({ point, onClose }: { point: Point; onClose: () => void }) {
   const filterQuery = buildFilterQuery(useExploreFilters());
   const query = usePagedQuery(
-    { ...listListingsInfiniteOptions({ query: { ...filterQuery, approxLat: point.lat, approxLng: point.lng } }), select: undefined },
+    listListingsInfiniteOptions({ query: { ...filterQuery, approxLat: point.lat, approxLng: point.lng } }),
   );
   // A modal would cover the listing that a row opens.
   const isFocused = useIsFocused();
