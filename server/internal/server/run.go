@@ -43,6 +43,10 @@ func (s *Server) ServeAPI(ctx context.Context, listener net.Listener) error {
 	ctx, stopHub := context.WithCancel(ctx)
 	defer stopHub()
 	hubStopped, err := s.hub.Start(ctx)
+	if err != nil && ctx.Err() != nil {
+		// A shutdown during start-up is not a failure.
+		return listener.Close()
+	}
 	if err != nil {
 		return errors.Join(err, listener.Close())
 	}
