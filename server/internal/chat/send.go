@@ -31,12 +31,7 @@ func (h *Handler) SendMessage(ctx context.Context, frame api.MessageSendFrame) (
 
 func findOrCreateMessage(ctx context.Context, tx *store.Tx, frame api.MessageSendFrame) (db.Message, error) {
 	senderID := access.GetViewer(ctx).ID
-	sender, err := tx.GetThreadMember(ctx, db.GetThreadMemberParams{ThreadID: frame.ThreadID, MemberID: senderID})
-	if err != nil {
-		return db.Message{}, err
-	}
-	// These locks serialize the send with its own retries, and with a block, suspension or deletion.
-	members, err := access.LockViewer(ctx, tx, sender.OtherMemberID)
+	recipient, err := lockBothMembers(ctx, tx, frame.ThreadID, senderID)
 	if err != nil {
 		return db.Message{}, err
 	}
@@ -48,16 +43,36 @@ func findOrCreateMessage(ctx context.Context, tx *store.Tx, frame api.MessageSen
 	if state.ExistingMessageID != nil {
 		return getOriginalMessage(ctx, tx, *state.ExistingMessageID, frame.ThreadID)
 	}
-	if state.HasBlock || members[sender.OtherMemberID].Status != db.MemberStatusApproved {
+	if state.HasBlock || recipient.Status != db.MemberStatusApproved {
 		return db.Message{}, errReadOnly
 	}
 	if state.FormsConnection {
-		err := tx.CreateConnection(ctx, db.CreateConnectionParams{MemberID: senderID, OtherMemberID: sender.OtherMemberID, Now: tx.Now})
+		err := tx.CreateConnection(ctx, db.CreateConnectionParams{MemberID: senderID, OtherMemberID: recipient.ID, Now: tx.Now})
 		if err != nil {
 			return db.Message{}, err
 		}
 	}
-	return deliverMessage(ctx, tx, frame, senderID, sender.OtherMemberID)
+	return deliverMessage(ctx, tx, frame, senderID, recipient.ID)
+}
+
+// lockBothMembers is access.LockViewer for a caller that knows only the thread. The locks serialize
+// a send with its own retries, and with a block, a suspension or a deletion.
+func lockBothMembers(ctx context.Context, tx *store.Tx, threadID, senderID uuid.UUID) (recipient db.LockThreadMembersRow, err error) {
+	members, err := tx.LockThreadMembers(ctx, db.LockThreadMembersParams{ThreadID: threadID, ViewerID: senderID})
+	if err != nil {
+		return recipient, err
+	}
+	if len(members) == 0 {
+		return recipient, apperror.ErrNotFound
+	}
+	sender, recipient := members[0], members[1]
+	if sender.ID != senderID {
+		sender, recipient = recipient, sender
+	}
+	if sender.Status != db.MemberStatusApproved {
+		return recipient, access.ErrNotGranted
+	}
+	return recipient, nil
 }
 
 func getOriginalMessage(ctx context.Context, tx *store.Tx, messageID, threadID uuid.UUID) (db.Message, error) {
@@ -76,5 +91,5 @@ func deliverMessage(ctx context.Context, tx *store.Tx, frame api.MessageSendFram
 	if err != nil {
 		return message, err
 	}
-	return message, realtime.PublishMessage(ctx, tx, message.ID, senderID, recipientID)
+	return message, realtime.PublishMessage(ctx, tx, buildMessage(message), recipientID)
 }

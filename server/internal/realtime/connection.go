@@ -2,12 +2,14 @@ package realtime
 
 import (
 	"context"
+	"sync"
 	"sync/atomic"
 	"time"
 
 	"github.com/coder/websocket"
 
 	"porchlight/internal/access"
+	"porchlight/internal/api"
 )
 
 const (
@@ -26,19 +28,30 @@ var (
 	closeTooSlow         = websocket.CloseError{Code: websocket.StatusTryAgainLater, Reason: "client reads too slowly"}
 )
 
-// connection is one socket with its queue of outgoing events.
+var readyFrame = encodeFrame(api.ReadyFrame{Type: api.ReadyFrameTypeReady})
+
+// connection is one socket with its queue of outgoing events. While idle it has one goroutine, the reader.
 type connection struct {
 	socket *websocket.Conn
 	// viewer is set before the connection is registered, and is constant afterwards.
 	viewer    access.Viewer
-	queue     chan []byte
 	isClosing atomic.Bool
 	closed    chan struct{}
+
+	queueMutex sync.Mutex
+	// queue keeps a frame until it is written. A writer starts only for an empty queue, so there is at most one.
+	queue [][]byte
 }
 
+// newConnection returns a connection whose events wait behind the ready frame until startWriting.
 func newConnection(socket *websocket.Conn) *connection {
 	socket.SetReadLimit(maxFrameBytes)
-	return &connection{socket: socket, queue: make(chan []byte, maxQueuedFrames), closed: make(chan struct{})}
+	return &connection{socket: socket, queue: [][]byte{readyFrame}, closed: make(chan struct{})}
+}
+
+func (c *connection) startWriting() {
+	go c.writeQueuedFrames(readyFrame)
+	time.AfterFunc(heartbeatInterval, c.sendHeartbeat)
 }
 
 // close starts the closing handshake and does not block. The first reason is the one that is sent.
@@ -57,29 +70,36 @@ func (c *connection) enqueueFrame(frame []byte) {
 	if c.isClosing.Load() {
 		return
 	}
-	select {
-	case c.queue <- frame:
-	default:
+	c.queueMutex.Lock()
+	defer c.queueMutex.Unlock()
+	c.queue = append(c.queue, frame)
+	switch len(c.queue) {
+	case 1:
+		go c.writeQueuedFrames(frame)
+	case maxQueuedFrames:
 		c.close(closeTooSlow)
 	}
 }
 
-// writeQueuedFrames writes events and heartbeats until the connection closes.
-func (c *connection) writeQueuedFrames() {
-	heartbeat := time.NewTicker(heartbeatInterval)
-	defer heartbeat.Stop()
-	var err error
-	for err == nil {
-		select {
-		case frame := <-c.queue:
-			err = c.writeFrame(frame)
-		case <-heartbeat.C:
-			err = c.pingClient()
-		case <-c.closed:
+func (c *connection) writeQueuedFrames(firstFrame []byte) {
+	for frame := firstFrame; frame != nil; frame = c.advanceQueue() {
+		if c.writeFrame(frame) != nil {
+			c.close(closeTooSlow)
 			return
 		}
 	}
-	c.close(closeTooSlow)
+}
+
+// advanceQueue removes the written frame and returns the next one, or nil if there is none.
+func (c *connection) advanceQueue() []byte {
+	c.queueMutex.Lock()
+	defer c.queueMutex.Unlock()
+	if len(c.queue) == 1 {
+		c.queue = nil
+		return nil
+	}
+	c.queue = c.queue[1:]
+	return c.queue[0]
 }
 
 func (c *connection) writeFrame(frame []byte) error {
@@ -88,8 +108,13 @@ func (c *connection) writeFrame(frame []byte) error {
 	return c.socket.Write(ctx, websocket.MessageText, frame)
 }
 
-func (c *connection) pingClient() error {
+// sendHeartbeat repeats until a ping fails, as it does once the socket has closed.
+func (c *connection) sendHeartbeat() {
 	ctx, cancel := context.WithTimeout(context.Background(), writeTimeout)
 	defer cancel()
-	return c.socket.Ping(ctx)
+	if c.socket.Ping(ctx) != nil {
+		c.close(closeTooSlow)
+		return
+	}
+	time.AfterFunc(heartbeatInterval, c.sendHeartbeat)
 }

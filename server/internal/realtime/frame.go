@@ -54,6 +54,10 @@ func findClientID(data []byte) *string {
 	return header.ClientID
 }
 
+func encodeMessageFrame(message api.Message) []byte {
+	return encodeFrame(api.MessageNewFrame{Type: api.MessageNewFrameTypeMessageNew, Message: message})
+}
+
 func encodeFrame(frame any) []byte {
 	return lo.Must(json.Marshal(frame))
 }

@@ -11,7 +11,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"porchlight/internal/api"
 	"porchlight/internal/db"
 )
 
@@ -112,7 +111,7 @@ func (h *Hub) deliverEvent(ctx context.Context, queries *db.Queries, received ev
 		if err != nil {
 			return fmt.Errorf("load message %s: %w", received.MessageID, err)
 		}
-		received.Frame = encodeFrame(api.MessageNewFrame{Type: api.MessageNewFrameTypeMessageNew, Message: message})
+		received.Frame = encodeMessageFrame(message)
 	}
 	for _, c := range connections {
 		c.enqueueFrame(received.Frame)

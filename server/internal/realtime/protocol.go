@@ -18,8 +18,6 @@ const (
 	queryTimeout      = 10 * time.Second
 )
 
-var readyFrame = encodeFrame(api.ReadyFrame{Type: api.ReadyFrameTypeReady})
-
 func (h *Hub) serveConnection(c *connection) {
 	defer h.recoverPanic(c)
 	token, ok := readToken(c)
@@ -37,8 +35,8 @@ func (h *Hub) serveConnection(c *connection) {
 	defer h.registry.removeConnection(c)
 
 	// A revocation that preceded the registration found no connection to close, so check again.
-	if _, ok := h.authorizeConnection(c, token); ok && c.writeFrame(readyFrame) == nil {
-		go c.writeQueuedFrames()
+	if _, ok := h.authorizeConnection(c, token); ok {
+		c.startWriting()
 		h.answerFrames(c)
 	}
 	c.close(closeUnavailable)

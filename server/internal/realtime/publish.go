@@ -20,6 +20,7 @@ import (
 // These limits keep an event within the 7,999 bytes of a notification's payload.
 const (
 	maxMembersPerEvent = 100
+	maxEventFrameBytes = 4000
 	maxPushTextLength  = 300
 )
 
@@ -29,12 +30,12 @@ type event struct {
 	// SessionID, if set, restricts the event to that session's sockets.
 	SessionID uuid.UUID       `json:"sessionId,omitzero"`
 	Frame     json.RawMessage `json:"frame,omitzero"`
-	// MessageID stands for a message:new frame, which can exceed the payload limit.
+	// MessageID stands for a message:new frame that exceeds maxEventFrameBytes.
 	MessageID    uuid.UUID `json:"messageId,omitzero"`
 	IsRevocation bool      `json:"isRevocation,omitzero"`
 }
 
-// PublishFrame sends a ServerFrame of at most 4 KB to the members' devices, after the commit.
+// PublishFrame sends a ServerFrame of at most 4,000 bytes to the members' devices, after the commit.
 func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uuid.UUID) error {
 	for chunk := range slices.Chunk(lo.Uniq(memberIDs), maxMembersPerEvent) {
 		if err := publishEvent(ctx, tx, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
@@ -45,8 +46,12 @@ func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uui
 }
 
 // PublishMessage sends a new chat message to both members' devices, after the commit.
-func PublishMessage(ctx context.Context, tx *store.Tx, messageID, senderID, recipientID uuid.UUID) error {
-	return publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{recipientID, senderID}, MessageID: messageID})
+func PublishMessage(ctx context.Context, tx *store.Tx, message api.Message, recipientID uuid.UUID) error {
+	memberIDs := []uuid.UUID{recipientID, message.SenderID}
+	if frame := encodeMessageFrame(message); len(frame) <= maxEventFrameBytes {
+		return publishEvent(ctx, tx, event{MemberIDs: memberIDs, Frame: frame})
+	}
+	return publishEvent(ctx, tx, event{MemberIDs: memberIDs, MessageID: message.ID})
 }
 
 // PublishRequestUpdate tells the members' devices, after the commit, that a stay request changed.

@@ -11,7 +11,7 @@ import { ThreadRow } from './ThreadRow';
 
 export function InboxScreen() {
   const navigation = useStackNavigation();
-  const threads = usePagedQuery({ ...listThreadsInfiniteOptions(), select: undefined });
+  const threads = usePagedQuery(listThreadsInfiniteOptions());
   const unreadCount = threads.data?.pages[0]?.unreadCount;
   const subtitle = unreadCount ? formatCount(unreadCount, 'unread message') : 'Your conversations';
 

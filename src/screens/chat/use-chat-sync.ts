@@ -55,7 +55,7 @@ function prefetchThread({ member, lastMessage, requestId }: ThreadSummary): void
 /** Keeps the inbox and its most recent threads current on any screen, so that they are readable offline. */
 export function useChatSync(): void {
   const viewerId = useViewer().id;
-  const { items } = usePagedQuery({ ...listThreadsInfiniteOptions(), select: undefined });
+  const { items } = usePagedQuery(listThreadsInfiniteOptions());
 
   useEffect(() => subscribeToChatFrames(viewerId), [viewerId]);
   useEffect(() => items.slice(0, PREFETCHED_THREAD_COUNT).forEach(prefetchThread), [items]);

@@ -58,6 +58,15 @@ SELECT * FROM thread_members WHERE thread_id = @thread_id AND member_id = @membe
 -- name: LockThread :one
 SELECT * FROM threads WHERE id = @id FOR NO KEY UPDATE;
 
+-- name: LockThreadMembers :many
+-- Takes the locks of LockMembers, in the same order. Returns no row unless the viewer is in the thread.
+SELECT members.id, members.status
+FROM threads
+JOIN members ON members.id = ANY(ARRAY[threads.member_a, threads.member_b])
+WHERE threads.id = @thread_id AND @viewer_id::uuid IN (threads.member_a, threads.member_b)
+ORDER BY members.id
+FOR NO KEY UPDATE OF members;
+
 -- name: GetSendState :one
 SELECT
     (other.member_id IN (SELECT * FROM blocked_member_ids(@sender_id::uuid)))::boolean AS has_block,
