@@ -31,6 +31,8 @@ export const test = base.extend<Fixtures>({
       };
       const context = await browser.newContext({ storageState, ...contextOptions });
       contexts.push(context);
+      // NetInfo prefers navigator.connection, which the headless shell does not update in setOffline.
+      await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await beforeLoad?.(page);

@@ -73,6 +73,11 @@ function EmptyConversation({ thread: { member, readOnlyReason } }: { thread: Thr
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  pinnedRequest: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
+const useStyles = createStyles(({ colors, spacing }) => ({
+  pinnedRequest: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
 }));
