@@ -8,7 +8,7 @@ WHERE key = @key
     WHEN 'member' THEN EXISTS (SELECT FROM visible_members(@viewer_id) AS parent WHERE parent.id = parent_id)
     WHEN 'listing' THEN EXISTS (SELECT FROM visible_listings(@viewer_id) AS parent WHERE parent.id = parent_id)
     WHEN 'post' THEN EXISTS (SELECT FROM visible_posts(@viewer_id) AS parent WHERE parent.id = parent_id)
-  END);
+  END OR is_reported_photo(@viewer_id, owner_id, key));
 
 -- name: ListOwnedMedia :many
 SELECT * FROM media WHERE owner_id = @owner_id ORDER BY created_at, key;
