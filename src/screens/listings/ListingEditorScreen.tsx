@@ -12,7 +12,11 @@ import type { StepName } from './editor/steps';
 
 export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>) {
   const { listingId, step } = route.params ?? {};
-  return listingId ? <SavedListingEditor listingId={listingId} initialStep={step} /> : <ListingForm />;
+  return listingId ? (
+    <SavedListingEditor listingId={listingId} initialStep={step} />
+  ) : (
+    <ListingForm initialStep={step} />
+  );
 }
 
 function SavedListingEditor({ listingId, initialStep }: { listingId: string; initialStep?: StepName }) {

@@ -61,7 +61,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
           <EmptyState
             icon="home-outline"
             title="Open your door"
-            message="A spare room or a couch is plenty. You choose the nights and the guests, and your address stays private until you say yes."
+            message="A spare room or a couch is plenty. You choose the nights, and only guests you accept see your address."
             action={{ label: 'List your home', onPress: createListing }}
           />
         }

@@ -29,7 +29,7 @@ const statusTags: Record<ListingStatus, { label: string; icon: IconName; tone: T
 };
 
 const statusExplanations: Record<Exclude<ListingStatus, 'published'>, string> = {
-  paused: 'Hidden from Explore. Your requests and stays are kept.',
+  paused: 'Hidden from Explore. Your stays are kept.',
   draft: 'Only you can see it until you publish.',
   removed: 'An admin removed this listing. It can’t be published again.',
 };

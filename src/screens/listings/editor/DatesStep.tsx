@@ -4,9 +4,8 @@ import type { AvailabilityKind, AvailabilityRange } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { RangeCalendar } from '@/components/calendar/RangeCalendar';
 import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
-import { useFormField } from '@/components/form';
-import { Column } from '@/components/Layout';
+import { Field, useFormField } from '@/components/form';
+import { Column, Row } from '@/components/Layout';
 import { MenuGroup } from '@/components/MenuGroup';
 import { type Segment, SegmentedControl } from '@/components/SegmentedControl';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -49,7 +48,7 @@ export function DatesStep({ form }: StepProps) {
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <SegmentedControl
         label="What to do with the nights you select"
         options={kindOptions}
@@ -68,16 +67,18 @@ export function DatesStep({ form }: StepProps) {
         error={error}
       />
       {ranges.length === 0 ? (
-        <ChipRow bleed>
-          {PRESET_MONTH_COUNTS.map((monthCount) => (
-            <Chip
-              key={monthCount}
-              icon="add"
-              label={`Open ${formatCount(monthCount, 'month')}`}
-              onPress={() => applyRange({ kind: 'open', start: today, end: addMonths(today, monthCount) })}
-            />
-          ))}
-        </ChipRow>
+        <Field label="Or open everything from today">
+          <Row wrap gap="sm">
+            {PRESET_MONTH_COUNTS.map((monthCount) => (
+              <Chip
+                key={monthCount}
+
+                label={formatCount(monthCount, 'month')}
+                onPress={() => applyRange({ kind: 'open', start: today, end: addMonths(today, monthCount) })}
+              />
+            ))}
+          </Row>
+        </Field>
       ) : (
         <MenuGroup footnote="Nights with an accepted stay are held for that guest. Changing your dates never cancels a stay.">
           {ranges.map((range, index) => (

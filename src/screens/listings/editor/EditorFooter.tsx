@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { FieldError, SubmitButton } from '@/components/form';
 import { Row } from '@/components/Layout';
 import { createStyles } from '@/theme';
@@ -42,11 +41,12 @@ export function EditorFooter({ editor }: EditorFooterProps) {
 
 /** Next works during an upload and offline, because it sends nothing. */
 function DraftButtons({ editor }: EditorFooterProps) {
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const { isSaving, isPublishing, openNextStep } = editor;
   const isDisabled = editor.photos.isUnfinished || isSaving;
   return (
-    <ButtonRow>
+    <Row wrap gap="md">
       {(isOnline || openNextStep) && (
         <SubmitButton
           variant="outline"
@@ -54,19 +54,21 @@ function DraftButtons({ editor }: EditorFooterProps) {
           disabled={isDisabled}
           busy={isSaving && !isPublishing}
           onPress={editor.saveDraft}
+          style={styles.secondaryButton}
         />
       )}
       {openNextStep ? (
-        <Button label="Next" disabled={isSaving} onPress={openNextStep} />
+        <Button label="Next" disabled={isSaving} onPress={openNextStep} style={styles.primaryButton} />
       ) : (
         <SubmitButton
           label="Publish"
           disabled={isDisabled}
           busy={isPublishing}
           onPress={editor.publishDraft}
+          style={styles.primaryButton}
         />
       )}
-    </ButtonRow>
+    </Row>
   );
 }
 
@@ -82,6 +84,9 @@ function StepProgress({ stepIndex }: { stepIndex: number }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // Each button fills its line when large text wraps the row.
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 10 },
   progress: { position: 'absolute', top: -1, right: 0, left: 0, backgroundColor: colors.surface },
   segment: { flex: 1, height: 3, backgroundColor: colors.surfaceMuted },
   reachedSegment: { backgroundColor: colors.accent },

@@ -5,6 +5,7 @@ import { Field, FormTextField, TimeField, useFormField } from '@/components/form
 import { PinMap } from '@/components/map/PinMap';
 import { Notice } from '@/components/Notice';
 import { PlacePicker } from '@/components/PlacePicker';
+import { useAdapters } from '@/platform';
 import { useViewer } from '@/stores/session';
 
 import type { StepProps } from './listing-values';
@@ -17,6 +18,8 @@ export function LocationStep({ form, isDraft }: StepProps & { isDraft: boolean }
   const { value: location, onChange: setLocation, error } = useFormField(form, 'location');
   const checkInTime = useFormField(form, 'checkInTime');
   const { dirtyFields } = useFormState({ control: form.control });
+  const { map } = useAdapters();
+  const isPinUnmoved = location && location.lat === location.place.lat && location.lng === location.place.lng;
 
   function selectPlace(place: Place) {
     if (place.id !== location?.place.id) setLocation({ place, lat: place.lat, lng: place.lng });
@@ -34,6 +37,13 @@ export function LocationStep({ form, isDraft }: StepProps & { isDraft: boolean }
         >
           <PinMap point={location} onChange={(point) => setLocation({ ...location, ...point })} />
         </Field>
+      )}
+      {isPinUnmoved && map.isAvailable && (
+        <Notice
+          tone="warning"
+          icon="pin"
+          message="The pin is still on the town centre. Move it, so that directions lead to your door."
+        />
       )}
       <FormTextField
         form={form}

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type FieldErrors, useFormState } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api';
 import type { OwnListing } from '@/api/generated';
@@ -51,24 +51,21 @@ export function useListingEditor(listing: OwnListing | undefined, initialStep: S
 
   /** Returns a handler that calls `onValid`, or else shows every error and opens the first step with one. */
   function createSubmitHandler(requiredFields: FieldName[], onValid: (values: ListingValues) => void) {
-    function showErrors(invalidFields: string[]) {
+    return () => {
       const messages = describeMissingFields(form.getValues(), photos.items.length);
       const missingFields = requiredFields.filter((field) => messages[field]);
-      for (const field of missingFields) form.setError(field, { message: messages[field] });
 
-      const invalidStep = findFirstStep([...invalidFields, ...missingFields]);
-      if (!invalidStep) return false;
-      playErrorHaptic();
-      setStep(invalidStep);
-      return true;
-    }
-    return () =>
-      form.handleSubmit(
-        (values) => {
-          if (!showErrors([])) onValid(values);
-        },
-        (schemaErrors) => showErrors(Object.keys(schemaErrors)),
+      function showErrors(schemaErrors: FieldErrors<ListingValues>) {
+        for (const field of missingFields) form.setError(field, { message: messages[field] });
+        setStep(findFirstStep([...Object.keys(schemaErrors), ...missingFields]) ?? step);
+        playErrorHaptic();
+      }
+
+      return form.handleSubmit(
+        (values) => (missingFields.length > 0 ? showErrors({}) : onValid(values)),
+        showErrors,
       )();
+    };
   }
 
   function saveValues(values: ListingValues, publish = false) {
@@ -76,9 +73,10 @@ export function useListingEditor(listing: OwnListing | undefined, initialStep: S
   }
 
   // The photos are outside the form, which therefore does not clear their error.
-  const { photoKeys: missingPhotoError, ...fieldErrors } = errors;
-  const photoError = photos.items.length === 0 ? missingPhotoError?.message : undefined;
-  const hasFieldErrors = Boolean(photoError) || Object.keys(fieldErrors).length > 0;
+  const photoError = photos.items.length === 0 ? errors.photoKeys?.message : undefined;
+  const hasFieldErrors = steps[step].fields.some((field) =>
+    field === 'photoKeys' ? photoError : errors[field],
+  );
   const requestErrorMessage = save.error ? getErrorMessage(save.error) : undefined;
 
   return {
