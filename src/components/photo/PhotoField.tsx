@@ -11,7 +11,7 @@ import { Field } from '../form';
 import { IconTile } from '../IconTile';
 import { Column } from '../Layout';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
-import { PhotoFieldTile } from './PhotoFieldTile';
+import { DRAG_DELAY_MS, PhotoFieldTile } from './PhotoFieldTile';
 
 const COLUMN_COUNT = 3;
 
@@ -48,6 +48,7 @@ export function PhotoField({ photos, hasCover = false, privacyNote, error }: Pho
             columns={COLUMN_COUNT}
             columnGap={spacing.md}
             rowGap={spacing.md}
+            dragActivationDelay={DRAG_DELAY_MS}
             onDragStart={playSelectionHaptic}
             onDragEnd={({ fromIndex, toIndex }) => photos.movePhoto(fromIndex, toIndex)}
           />

@@ -9,6 +9,8 @@ import { Icon } from '../Icon';
 import { showActionSheet } from '../overlay';
 import { PhotoPreview } from './PhotoPreview';
 
+export const DRAG_DELAY_MS = 250;
+
 type PhotoFieldTileProps = { photos: PhotoList; item: PhotoItem; index: number; hasCover: boolean };
 
 export function PhotoFieldTile({ photos, item, index, hasCover }: PhotoFieldTileProps) {
@@ -50,7 +52,8 @@ export function PhotoFieldTile({ photos, item, index, hasCover }: PhotoFieldTile
 
   return (
     <View>
-      <AppPressable {...tileProps}>
+      {/* A long press starts the drag. Handling it keeps the drop from counting as a press. */}
+      <AppPressable delayLongPress={DRAG_DELAY_MS} onLongPress={() => {}} {...tileProps}>
         <PhotoPreview item={item} />
         {isCover && item.key && (
           <View style={styles.coverLabel}>
