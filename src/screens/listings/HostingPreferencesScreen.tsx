@@ -63,7 +63,7 @@ function PreferencesForm({ preferences }: { preferences: HostingPreferences }) {
             label="Accepting guests"
             description={
               acceptingGuests.value
-                ? 'Members can send you requests'
+                ? 'Members can ask to stay'
                 : 'No new requests. Stays you’ve accepted still stand.'
             }
             {...acceptingGuests}

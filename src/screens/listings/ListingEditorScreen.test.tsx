@@ -71,7 +71,7 @@ describe('a draft', () => {
     expect(getRequestBodies('post', '/listings')).toMatchObject([{ title: 'Blue attic', publish: false }]);
   });
 
-  it('repeats the same request after a failure', async () => {
+  it('repeats the same clientId after a failure', async () => {
     apiMock.onPost('/listings').networkError();
     renderScreen(ListingEditorScreen);
     await userEvent.paste(screen.getByLabelText('Title'), 'Blue attic');
@@ -81,6 +81,7 @@ describe('a draft', () => {
     await pressButton('Save draft');
 
     const [firstBody] = getRequestBodies('post', '/listings');
+    expect(firstBody).toHaveProperty('clientId');
     await waitFor(() => expect(getRequestBodies('post', '/listings')).toEqual([firstBody, firstBody]));
   });
 

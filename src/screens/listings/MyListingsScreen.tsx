@@ -45,7 +45,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
         <Header
           back
           title="My listings"
-          subtitle="Homes you share with members"
+          subtitle="Homes you share"
           trailing={<IconButton variant="primary" icon="add" label="New listing" onPress={createListing} />}
         />
       }
