@@ -35,28 +35,29 @@ func TestMatchesListNearbyListingsThatAreAvailable(t *testing.T) {
 
 func TestNearbyMembersRespectPrivacy(t *testing.T) {
 	t.Parallel()
-	updateResident := func(assignment string) func(trip, *servertest.Client) {
-		return func(trip trip, resident *servertest.Client) {
-			trip.app.ExecSQL("UPDATE members SET "+assignment+" WHERE id = $1", resident.ID)
-		}
+	moveTo := func(placeID int) func(trip, *servertest.Client) {
+		return func(_ trip, resident *servertest.Client) { resident.UpdateProfile(servertest.WithCity(placeID)) }
+	}
+	updatePrivacy := func(input api.PrivacyInput) func(trip, *servertest.Client) {
+		return func(_ trip, resident *servertest.Client) { resident.UpdatePrivacySettings(input) }
 	}
 	cases := map[string]struct {
 		prepare       func(trip, *servertest.Client)
 		expectedCount int
 	}{
-		"20 km away":  {updateResident("city_lat = -1.10"), 1},
-		"30 km away":  {updateResident("city_lat = -1.01"), 0},
-		"hidden city": {updateResident("show_location = false"), 0},
-		"unlisted":    {updateResident("directory_visible = false"), 0},
-		"suspended":   {func(trip trip, resident *servertest.Client) { trip.app.SetStatus(resident, db.MemberStatusSuspended) }, 0},
-		"blocker":     {func(trip trip, resident *servertest.Client) { trip.app.InsertBlock(resident, trip.traveller) }, 0},
+		"same city":    {moveTo(servertest.NairobiPlaceID), 1},
+		"another city": {moveTo(servertest.TokyoPlaceID), 0},
+		"hidden city":  {updatePrivacy(api.PrivacyInput{ShowLocation: new(false)}), 0},
+		"unlisted":     {updatePrivacy(api.PrivacyInput{DirectoryVisible: new(false)}), 0},
+		"suspended":    {func(trip trip, resident *servertest.Client) { trip.app.SetStatus(resident, db.MemberStatusSuspended) }, 0},
+		"blocker":      {func(trip trip, resident *servertest.Client) { trip.app.InsertBlock(resident, trip.traveller) }, 0},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			trip := createTrip(t)
 			resident := trip.app.CreateMember("Amara Okafor")
-			updateResident("city_lat = -1.283, city_lng = 36.817")(trip, resident)
+			resident.UpdateProfile(servertest.WithCity(servertest.NairobiPlaceID))
 			testCase.prepare(trip, resident)
 
 			matches := trip.getMatches()

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
@@ -22,7 +22,11 @@ import { PostSkeleton } from './PostSkeleton';
 export function CommunityScreen() {
   const navigation = useStackNavigation();
   const [kind, setKind] = useState<PostKind>();
-  const feed = usePagedQuery(listPostsInfiniteOptions({ query: { kind } }));
+  // The tab stays mounted, so a stale feed refetches when it regains focus and not behind other screens.
+  const feed = usePagedQuery({
+    ...listPostsInfiniteOptions({ query: { kind } }),
+    subscribed: useIsFocused(),
+  });
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 

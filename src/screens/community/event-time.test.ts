@@ -4,11 +4,15 @@ import { formatEventTime, getEventStayDates } from './event-time';
 
 describe('formatEventTime', () => {
   it.each([
-    ['no end', undefined, /2099, 19:00 Berlin time$/],
-    ['an end on the same day', '2099-07-10T22:30', /2099, 19:00–22:30 Berlin time$/],
-    ['an end on a later day', '2099-07-12T09:00', /2099, 19:00 – .*12 Jul 2099, 09:00 Berlin time$/],
+    ['no end', undefined, 'Fri, Jul 10, 2099, 19:00 Berlin time'],
+    ['an end on the same day', '2099-07-10T22:30', 'Fri, Jul 10, 2099, 19:00–22:30 Berlin time'],
+    [
+      'an end on a later day',
+      '2099-07-12T09:00',
+      'Fri, Jul 10, 2099, 19:00 – Sun, Jul 12, 2099, 09:00 Berlin time',
+    ],
   ])('formats an event with %s', (_, eventEndLocal, expected) => {
-    expect(formatEventTime(buildEvent({ eventEndLocal }))).toMatch(expected);
+    expect(formatEventTime(buildEvent({ eventEndLocal }))).toBe(expected);
   });
 });
 

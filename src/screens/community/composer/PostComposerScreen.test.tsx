@@ -41,18 +41,18 @@ it('repeats the same request after a failure', async () => {
   expect(retryBody).toEqual(firstBody);
 });
 
-it('cannot be submitted offline', () => {
+it('cannot be submitted offline', async () => {
   onlineManager.setOnline(false);
 
   renderScreen(PostComposerScreen);
 
-  expect(screen.getByRole('button', { name: 'You’re offline' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'You’re offline' })).toBeDisabled();
 });
 
-it('tells a member with a hidden city that the post shows its own', () => {
+it('tells a member with a hidden city that the post shows its own', async () => {
   renderScreen(PostComposerScreen, { params: { kind: 'event' }, viewer: { showLocation: false } });
 
-  expect(screen.getByText(/Your profile hides your city/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your profile hides your city/)).toBeOnTheScreen();
 });
 
 it('disables wider visibility once a connection has replied', async () => {

@@ -31,7 +31,7 @@ export function PostEditor({ post, isVisibilityLocked = false }: PostEditorProps
   const { clientId } = useClientId();
   const form = useZodForm(postFormSchema, buildFormValues(post));
   const { isDirty } = useFormState({ control: form.control });
-  const kind = useWatch({ control: form.control, name: 'kind' });
+  const [kind, visibility] = useWatch({ control: form.control, name: ['kind', 'visibility'] });
   const photos = usePhotoList(post.photoKeys ?? [], MAX_PHOTO_COUNT);
   const { label, titleExample, bodyPrompt } = postKinds[kind];
   const isKindFixed = Boolean(post.id && post.place);
@@ -54,7 +54,13 @@ export function PostEditor({ post, isVisibilityLocked = false }: PostEditorProps
   return (
     <FormScreen
       form={form}
-      header={<Header back="close" title={`${post.id ? 'Edit' : 'New'} ${label.toLowerCase()}`} />}
+      header={
+        <Header
+          back="close"
+          title={`${post.id ? 'Edit' : 'New'} ${label.toLowerCase()}`}
+          subtitle={visibility === 'members' ? 'For all members' : 'For your connections only'}
+        />
+      }
       submitLabel={post.id ? 'Save changes' : `Share ${label.toLowerCase()}`}
       disabledReason={photos.unfinishedReason}
       hasUnsavedChanges={isDirty || photos.hasChanges}

@@ -23,13 +23,13 @@ function renderPost(post: Post, overrides?: Partial<PostDetail>) {
   return renderScreen(PostDetailScreen, { params });
 }
 
-it('shows the feed’s copy before the detail has loaded', () => {
+it('shows the feed’s copy before the detail has loaded', async () => {
   queryClient.setQueryData(listPostsQueryKey(), { items: [buildPost()] });
   apiMock.onGet('/posts/post-id').reply(() => new Promise(() => {}));
 
   renderScreen(PostDetailScreen, { params });
 
-  expect(screen.getByRole('heading', { name: 'Notes from the reunion' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Notes from the reunion' })).toBeOnTheScreen();
 });
 
 it('drops the feed’s copy when the post is no longer visible', async () => {
