@@ -10,7 +10,7 @@ import { Notice } from '@/components/Notice';
 import { formatTimeAgo, getFirstName } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
-import { getStayDates, type TravelPlan } from './travel-plan';
+import { applyTripDates, getStayDates, type TravelPlan } from './travel-plan';
 
 type OfferCardProps = { plan: TravelPlan; offer: HostOffer };
 
@@ -33,7 +33,7 @@ export function OfferCard({ plan, offer }: OfferCardProps) {
           }
         />
         {offer.note ? <LinkedText>{offer.note}</LinkedText> : null}
-        <ListingRow listing={offer.listing} />
+        <ListingRow listing={offer.available ? applyTripDates(offer.listing, plan) : offer.listing} />
         <OfferAction plan={plan} offer={offer} />
       </Column>
     </Card>

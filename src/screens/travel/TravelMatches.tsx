@@ -14,7 +14,7 @@ import { useStackNavigation } from '@/navigation/stack';
 
 import { MemberTile } from './MemberTile';
 import { OfferCard } from './OfferCard';
-import { getStayDates, type TravelPlan } from './travel-plan';
+import { applyTripDates, getStayDates, type TravelPlan } from './travel-plan';
 import { useSearchStays } from './use-search-stays';
 
 const MAX_LISTING_COUNT = 3;
@@ -63,7 +63,7 @@ function StayMatches({ plan, matches: { offers, listings } }: SectionProps) {
         />
       )}
       {listings.slice(0, MAX_LISTING_COUNT).map((listing) => (
-        <ListingRow key={listing.id} listing={listing} />
+        <ListingRow key={listing.id} listing={applyTripDates(listing, plan)} />
       ))}
     </>
   );

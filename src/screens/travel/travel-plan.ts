@@ -1,4 +1,4 @@
-import type { Place, Post } from '@/api/generated';
+import type { ListingSummary, Place, Post } from '@/api/generated';
 import { formatDateRange, formatNights, joinDetails } from '@/lib/format';
 
 type TripDates = { travelFrom: string; travelTo: string };
@@ -16,4 +16,9 @@ export function formatTripDates({ travelFrom, travelTo }: TripDates) {
 
 export function getStayDates({ travelFrom, travelTo }: TripDates) {
   return { checkIn: travelFrom, checkOut: travelTo };
+}
+
+/** Labels a matching listing with the trip's dates, because its next open nights may end before the trip. */
+export function applyTripDates(listing: ListingSummary, { travelFrom, travelTo }: TripDates): ListingSummary {
+  return { ...listing, nextAvailable: { start: travelFrom, end: travelTo } };
 }
