@@ -2,6 +2,7 @@ import { countMembers } from '../fixtures/server';
 import { seedAccounts } from './accounts';
 import { seedChat } from './chat';
 import { seedHosting } from './listings';
+import { seedModeration } from './moderation';
 import { seedFeed } from './posts';
 import { seedProfiles } from './profiles';
 import { seedReviews } from './reviews';
@@ -19,4 +20,5 @@ export default async function seedCommunity() {
   await seedReviews(sessions, completedStays);
   await seedChat(sessions);
   await seedFeed(sessions, listingIds);
+  await seedModeration(sessions, listingIds);
 }

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import { showActionSheet } from '@/components/overlay';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import type { ScreenProps } from '@/navigation/stack';
+import { useViewer } from '@/stores/session';
+import { createStyles } from '@/theme';
+
+import { MemberList } from './members/MemberList';
+import { ReportList } from './reports/ReportList';
+
+export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
+  const styles = useStyles();
+  const { community } = useViewer();
+  const section = route.params?.section ?? 'reports';
+
+  function showMenu() {
+    showActionSheet([
+      { label: 'Roster', icon: 'list-outline', onPress: () => navigation.navigate('Roster') },
+      { label: 'Audit log', icon: 'time-outline', onPress: () => navigation.navigate('AuditLog') },
+      {
+        label: 'Community settings',
+        icon: 'options-outline',
+        onPress: () => navigation.navigate('CommunitySettings'),
+      },
+    ]);
+  }
+
+  const menuButton = <IconButton icon="settings-outline" label="Admin tools" onPress={showMenu} />;
+  return (
+    <Screen header={<Header back title="Admin" subtitle={community.name} trailing={menuButton} />}>
+      <View style={styles.sections}>
+        <SegmentedControl
+          label="Admin sections"
+          options={[
+            { value: 'reports', label: 'Reports' },
+            { value: 'members', label: 'Members' },
+          ]}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      </View>
+      {section === 'reports' && <ReportList />}
+      {section === 'members' && <MemberList />}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  sections: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,71 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { usePagedQuery } from '@/api';
+import { listManagedMembersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/form';
+import { PagedList } from '@/components/PagedList';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { ManagedMemberCard } from './ManagedMemberCard';
+
+const SEARCH_DELAY_MS = 150;
+
+const filters = [
+  { label: 'All', query: {} },
+  { label: 'Admins', query: { role: 'admin' } },
+  { label: 'Suspended', query: { status: 'suspended' } },
+  { label: 'Rejected', query: { status: 'rejected' } },
+  { label: 'Approved', query: { status: 'approved' } },
+] as const;
+
+export function MemberList() {
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<(typeof filters)[number]>(filters[0]);
+  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const members = usePagedQuery({
+    ...listManagedMembersInfiniteOptions({ query: { q: searchTerm || undefined, ...filter.query } }),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    meta: { persist: false },
+  });
+
+  function clearSearch() {
+    setSearchText('');
+    setFilter(filters[0]);
+  }
+
+  return (
+    <PagedList
+      query={members}
+      header={
+        <>
+          <SearchField label="Name or email address" value={searchText} onChange={setSearchText} />
+          <ChipRow bleed role="radiogroup" aria-label="Show">
+            {filters.map((option) => (
+              <Chip
+                key={option.label}
+                role="radio"
+                label={option.label}
+                selected={option === filter}
+                onPress={() => setFilter(option)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      renderItem={({ item }) => <ManagedMemberCard key={item.id} member={item} />}
+      empty={
+        <EmptyState
+          icon={searchTerm ? 'search-outline' : 'people-outline'}
+          title={searchTerm ? `Nobody matches “${searchTerm}”` : `Nobody under ${filter.label}`}
+          message={searchTerm ? 'Check the spelling, or try part of a name or an email address.' : undefined}
+          action={{ label: 'Show everyone', onPress: clearSearch }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+
+import { usePagedQuery } from '@/api';
+import {
+  listReportGroupsInfiniteOptions,
+  listReportGroupsInfiniteQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Layout';
+import { PagedList } from '@/components/PagedList';
+import { SkeletonBlock, SkeletonCircle, SkeletonLine } from '@/components/Skeleton';
+import { useStackNavigation } from '@/navigation/stack';
+import { refreshQueries, subscribeToFrame } from '@/realtime';
+
+import { ReportCard } from './ReportCard';
+
+const skeleton = [0, 1].map((index) => (
+  <Card key={index}>
+    <Column gap="md">
+      <Row gap="md">
+        <SkeletonCircle size={44} />
+        <Column fill gap="sm">
+          <SkeletonLine width="50%" />
+          <SkeletonLine width="70%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={96} />
+      <SkeletonLine width="60%" />
+      <SkeletonBlock height={44} radius="pill" />
+    </Column>
+  </Card>
+));
+
+function refreshQueue() {
+  return refreshQueries({ queryKey: listReportGroupsInfiniteQueryKey() });
+}
+
+export function ReportList() {
+  const { navigate } = useStackNavigation();
+  const groups = usePagedQuery({
+    ...listReportGroupsInfiniteOptions(),
+    staleTime: 0,
+    meta: { persist: false },
+  });
+
+  // The server sends this frame for a new report and for another admin's decision.
+  useEffect(() => subscribeToFrame('badges:changed', refreshQueue), []);
+
+  return (
+    <PagedList
+      query={groups}
+      skeleton={skeleton}
+      renderItem={({ item }) => <ReportCard key={item.id} group={item} />}
+      empty={
+        <EmptyState
+          icon="shield-checkmark-outline"
+          tone="success"
+          title="No open reports"
+          message="When a member reports something, it appears here with a copy of what they saw."
+          secondaryAction={{ label: 'See past decisions', onPress: () => navigate('AuditLog') }}
+        />
+      }
+    />
+  );
+}
