@@ -19,15 +19,22 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
 function trimQuery(query: StoredQuery): StoredQuery {
   let { data } = query.state;
   if (isPaged(data)) {
-    data = { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
+    data = {
+      pages: data.pages.slice(0, MAX_PAGE_COUNT),
+      pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+    };
   }
-  return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null } };
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
 }
 
 /** Keeps the viewer, without which no screen opens, then the newest queries that fit in one stored value. */
 export function serializeCache(cache: PersistedClient): string {
   const viewerHash = hashKey(getViewerQueryKey());
-  const getPriority = (query: StoredQuery) => (query.queryHash === viewerHash ? Infinity : query.state.dataUpdatedAt);
+  const getPriority = (query: StoredQuery) =>
+    query.queryHash === viewerHash ? Infinity : query.state.dataUpdatedAt;
   const encoder = new TextEncoder();
   let remainingByteCount = MAX_BYTE_COUNT;
 

@@ -22,7 +22,7 @@ export function SignInEmailScreen({ navigation, route }: ScreenProps<'SignInEmai
         <Notice icon="finger-print" message={fallbackReason} />
       ) : (
         <AppText color="textMuted">
-          We’ll email you a 6-digit code. If you’re new, use the address your community knows you by.
+          We’ll email you a 6-digit code. New here? Use the address your community knows.
         </AppText>
       )}
     </EmailForm>

@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             <Logo glow size={110} />
             <Column gap="md" align="center">
               <Wordmark large inverse />
-              <AppText variant="cardTitle" align="center" maxScale={1.5} style={styles.tagline}>
+              <AppText variant="cardTitle" align="center" maxScale={1.2} style={styles.tagline}>
                 Stay with people from your{'\n'}own community.
               </AppText>
             </Column>
@@ -55,7 +55,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               onPress={signInWithPasskey}
             />
           </Column>
-          <AppText variant="secondary" align="center" style={styles.footnote}>
+          <AppText variant="secondary" align="center" maxScale={1.4} style={styles.footnote}>
             New here? An admin reviews every application.
           </AppText>
         </ScrollView>

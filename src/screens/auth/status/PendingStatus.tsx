@@ -33,7 +33,7 @@ export function PendingStatus({ appliedAt }: { appliedAt: string }) {
         icon="hourglass-outline"
         tone="warning"
         title="Waiting for approval"
-        message="An admin reads every application. We’ll email you as soon as there’s a decision."
+        message={`Sent ${formatTimeAgo(appliedAt)}. We’ll email you as soon as an admin has read it and decided.`}
       >
         <SubmitButton
           compact
@@ -48,7 +48,7 @@ export function PendingStatus({ appliedAt }: { appliedAt: string }) {
         <Column gap="md">
           <MemberRow
             member={{ id, name, deleted: false }}
-            subtitle={`${organization} · applied ${formatTimeAgo(appliedAt)}`}
+            subtitle={organization}
             trailing={
               <IconButton
                 icon="create-outline"
