@@ -5,13 +5,11 @@ import { version } from './package.json';
 
 const NAVY = '#0D2A57';
 
-const {
-  APP_IDENTIFIER: identifier = 'org.porchlight.app',
-  APPLE_TEAM_ID: appleTeamId,
-  EXPO_PUBLIC_API_URL: apiUrl,
-  GOOGLE_MAPS_ANDROID_KEY: androidGoogleMapsApiKey,
-  GOOGLE_MAPS_IOS_KEY: iosGoogleMapsApiKey,
-} = process.env;
+const identifier = process.env.APP_IDENTIFIER ?? 'org.porchlight.app';
+const appleTeamId = process.env.APPLE_TEAM_ID;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
