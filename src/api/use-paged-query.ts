@@ -14,7 +14,7 @@ export interface Page<Item> {
 type PagedQueryOptions<Data, Failure, Key extends QueryKey, PageParam> = Omit<
   UseInfiniteQueryOptions<Data, Failure, InfiniteData<Data>, Key, PageParam>,
   'initialPageParam' | 'getNextPageParam' | 'select'
-> & { select?: unknown };
+>;
 
 /** Runs generated `…InfiniteOptions` over keyset pages, and adds the flat `items` and `loadMore`. */
 export function usePagedQuery<Data extends Page<unknown>, Failure, Key extends QueryKey, PageParam>(
@@ -23,7 +23,6 @@ export function usePagedQuery<Data extends Page<unknown>, Failure, Key extends Q
   // A generated page parameter is either a cursor or an object of request overrides.
   const query = useInfiniteQuery({
     ...options,
-    select: undefined,
     initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor as PageParam | undefined,
   });
