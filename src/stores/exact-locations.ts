@@ -16,6 +16,10 @@ export const useExactLocations = create<{ entries: Entry[] }>(() => ({ entries: 
 
 let lastUpdate = Promise.resolve();
 
+function serializeEntries(entries: Entry[]) {
+  return entries.length > 0 ? JSON.stringify(entries) : '';
+}
+
 async function readEntries({ secureStorage }: Adapters): Promise<Entry[]> {
   try {
     return JSON.parse((await readChunkedText(secureStorage, STORAGE_KEY)) || '[]');
@@ -32,12 +36,10 @@ function updateEntries(adapters: Adapters, update: (entries: Entry[]) => Entry[]
       const entries = update(await readEntries(adapters)).filter(
         ({ checkOut, timeZone }) => getToday(timeZone) <= checkOut,
       );
-      useExactLocations.setState({ entries });
-      await writeChunkedText(
-        adapters.secureStorage,
-        STORAGE_KEY,
-        entries.length > 0 ? JSON.stringify(entries) : '',
-      );
+      const text = serializeEntries(entries);
+      if (text !== serializeEntries(useExactLocations.getState().entries))
+        useExactLocations.setState({ entries });
+      await writeChunkedText(adapters.secureStorage, STORAGE_KEY, text);
     })
     .catch(adapters.crashReports.recordError);
   return lastUpdate;

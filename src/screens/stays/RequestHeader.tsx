@@ -18,6 +18,7 @@ function getTitles({ role, status, otherMember, city }: StayRequestSummary) {
     : { title: 'Stay request', subtitle: `from ${otherMember.name}` };
 }
 
+/** A list's summary has no `actions`, so the menu appears once the request has loaded. */
 export function RequestHeader({ request }: { request: StayRequestSummary & { actions?: StayAction[] } }) {
   const navigation = useStackNavigation();
   const { id: requestId, actions, otherMember } = request;
@@ -43,6 +44,7 @@ export function RequestHeader({ request }: { request: StayRequestSummary & { act
       back
       {...getTitles(request)}
       trailing={
+        actions &&
         menuActions.length > 0 && (
           <IconButton
             icon="ellipsis-horizontal"

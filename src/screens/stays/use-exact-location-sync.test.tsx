@@ -73,7 +73,10 @@ test.each([
 
 test('the address is removed without a network on the day after check-out', async () => {
   const adapters = await storeAddress();
-  jest.useFakeTimers({ now: new Date('2099-03-16T12:00:00Z') });
+  jest.useFakeTimers({
+    now: new Date('2099-03-16T12:00:00Z'),
+    doNotFake: ['setImmediate', 'clearImmediate'],
+  });
 
   restartApp(adapters);
 
