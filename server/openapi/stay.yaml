@@ -212,7 +212,8 @@ components:
     StayRequestSummary:
       type: object
       description: A request as cards show it to one of its two parties.
-      required: [id, status, role, otherMember, city, checkIn, checkOut, guests, inProgress, hasConflict, createdAt]
+      required:
+        [id, status, role, otherMember, city, checkIn, checkOut, guests, inProgress, hasConflict, createdAt]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/RequestStatus' }
@@ -223,8 +224,10 @@ components:
         checkIn: { type: string, format: date }
         checkOut: { type: string, format: date }
         guests: { type: integer }
-        inProgress: { type: boolean, description: The stay is accepted and today is from check-in to check-out. }
-        hasConflict: { type: boolean, description: The request is pending and its nights are no longer available. }
+        inProgress:
+          { type: boolean, description: The stay is accepted and today is from check-in to check-out. }
+        hasConflict:
+          { type: boolean, description: The request is pending and its nights are no longer available. }
         task: { $ref: '#/components/schemas/StayTask' }
         createdAt: { type: string, format: date-time }
     StayRequestPage:

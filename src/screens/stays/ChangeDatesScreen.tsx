@@ -82,7 +82,7 @@ function ChangeDatesForm({ request, availability }: ChangeDatesFormProps) {
         {...availability}
       />
       <Notice
-        message={`Choose a new check-in and check-out. ${formatDateRange(request.checkIn, request.checkOut)} stands until ${otherName} agrees.`}
+        message={`Your current dates, ${formatDateRange(request.checkIn, request.checkOut)}, stand until ${otherName} agrees.`}
       />
     </FormScreen>
   );

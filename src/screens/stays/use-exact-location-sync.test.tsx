@@ -46,6 +46,9 @@ function restartApp(adapters: Adapters) {
   renderScreen(SyncedArrivalCard, { adapters });
 }
 
+beforeEach(() => useExactLocations.setState({ entries: [] }));
+afterEach(() => jest.useRealTimers());
+
 test('the address never enters the query cache', async () => {
   await storeAddress();
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
@@ -90,5 +93,3 @@ test('the address is removed at sign-out', async () => {
 
   expect(await readStoredText(adapters)).toBe('');
 });
-
-afterEach(() => jest.useRealTimers());
