@@ -56,10 +56,12 @@ func runServer(ctx context.Context, suffix string, reset bool) error {
 		return err
 	}
 
+	routes.push = fake.NewPushGateway(routes.store)
 	replica, err := server.New(server.Options{
 		Config: settings,
 		Store:  routes.store,
 		Mailer: routes.mailer,
+		Push:   routes.push,
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 	})
 	if err != nil {

@@ -21,6 +21,7 @@ type devRoutes struct {
 	jobs   *jobs.Registry
 	clock  *fake.Clock
 	mailer *fake.Mailer
+	push   *fake.PushGateway
 }
 
 func (d devRoutes) wrapHandler(apiHandler http.Handler) http.Handler {
@@ -28,6 +29,7 @@ func (d devRoutes) wrapHandler(apiHandler http.Handler) http.Handler {
 	mux.Handle("/", apiHandler)
 	mux.Handle("GET /dev/members", serveJSON(d.listMembers))
 	mux.Handle("GET /dev/emails", serveJSON(d.listEmails))
+	mux.Handle("DELETE /dev/pushes", serveJSON(d.takePushes))
 	mux.Handle("PUT /dev/admins", serveJSON(d.grantAdmin))
 	mux.Handle("PUT /dev/clock", serveJSON(d.setClock))
 	mux.Handle("DELETE /dev/clock", serveJSON(d.resetClock))
@@ -51,6 +53,10 @@ func (d devRoutes) listMembers(r *http.Request) (any, error) {
 
 func (d devRoutes) listEmails(r *http.Request) (any, error) {
 	return d.mailer.ListMessages(strings.ToLower(r.FormValue("to"))), nil
+}
+
+func (d devRoutes) takePushes(r *http.Request) (any, error) {
+	return d.push.TakePushes(r.FormValue("token")), nil
 }
 
 func (d devRoutes) grantAdmin(r *http.Request) (any, error) {

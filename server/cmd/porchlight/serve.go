@@ -9,6 +9,7 @@ import (
 
 	"porchlight/internal/config"
 	"porchlight/internal/mail"
+	"porchlight/internal/notification"
 	"porchlight/internal/server"
 )
 
@@ -31,6 +32,7 @@ func serve(ctx context.Context) error {
 		Config: settings,
 		Store:  database,
 		Mailer: mailer,
+		Push:   notification.SocketPushGateway{Store: database},
 		Logger: slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 	})
 	if err != nil {

@@ -9,6 +9,7 @@ import (
 	"porchlight/internal/api"
 	"porchlight/internal/apperror"
 	"porchlight/internal/db"
+	"porchlight/internal/notification"
 	"porchlight/internal/realtime"
 	"porchlight/internal/store"
 )
@@ -89,6 +90,9 @@ func deliverMessage(ctx context.Context, tx *store.Tx, frame api.MessageSendFram
 		ClientID: frame.ClientID, Text: frame.Text, Now: tx.Now,
 	})
 	if err != nil {
+		return message, err
+	}
+	if err := notification.QueueMessagePush(ctx, tx, recipientID, message.ID); err != nil {
 		return message, err
 	}
 	return message, realtime.PublishMessage(ctx, tx, buildMessage(message), recipientID)

@@ -1,6 +1,12 @@
 package notification
 
 import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"porchlight/internal/db"
 	"porchlight/internal/mail"
 	"porchlight/internal/store"
 )
@@ -9,4 +15,7 @@ import (
 type Handler struct {
 	Store  *store.Store
 	Mailer mail.Mailer
+	Push   PushGateway
+	// CountUnansweredRequests comes from package stay, which imports this one.
+	CountUnansweredRequests func(ctx context.Context, queries *db.Queries, viewerID uuid.UUID, now time.Time) (int, error)
 }

@@ -82,13 +82,22 @@ func newFeatures(options Options) (*features, error) {
 		mediaHandler:        &media.Handler{Store: database, Blobs: blobs},
 		memberHandler:       &member.Handler{Store: database},
 		moderationHandler:   &moderation.Handler{Store: database},
-		notificationHandler: &notification.Handler{Store: database, Mailer: options.Mailer},
+		notificationHandler: newNotificationHandler(options),
 		placeHandler:        &place.Handler{},
 		postHandler:         &post.Handler{Store: database},
 		reviewHandler:       &review.Handler{Store: database},
 		stayHandler:         &stay.Handler{Store: database},
 		travelHandler:       &travel.Handler{Store: database},
 	}, nil
+}
+
+func newNotificationHandler(options Options) *notification.Handler {
+	return &notification.Handler{
+		Store:                   options.Store,
+		Mailer:                  options.Mailer,
+		Push:                    options.Push,
+		CountUnansweredRequests: stay.CountUnansweredRequests,
+	}
 }
 
 func (f *features) collectJobs() *jobs.Registry {

@@ -11,6 +11,7 @@ import (
 	"porchlight/internal/config"
 	"porchlight/internal/jobs"
 	"porchlight/internal/mail"
+	"porchlight/internal/notification"
 	"porchlight/internal/ratelimit"
 	"porchlight/internal/realtime"
 	"porchlight/internal/store"
@@ -21,6 +22,7 @@ type Options struct {
 	Config config.Config
 	Store  *store.Store
 	Mailer mail.Mailer
+	Push   notification.PushGateway
 	Logger *slog.Logger
 }
 

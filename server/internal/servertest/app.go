@@ -29,6 +29,7 @@ type App struct {
 	Store  *store.Store
 	Clock  *fake.Clock
 	Mailer *fake.Mailer
+	Push   *fake.PushGateway
 
 	t          testing.TB
 	options    server.Options
@@ -61,7 +62,8 @@ func Start(t testing.TB, overrides ...func(*server.Options)) *App {
 	require.NoError(t, err)
 	t.Cleanup(app.Store.Close)
 
-	options := server.Options{Config: settings, Store: app.Store, Mailer: app.Mailer, Logger: app.newLogger()}
+	app.Push = fake.NewPushGateway(app.Store)
+	options := server.Options{Config: settings, Store: app.Store, Mailer: app.Mailer, Push: app.Push, Logger: app.newLogger()}
 	for _, override := range overrides {
 		override(&options)
 	}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
+	"github.com/samber/lo"
 
 	"porchlight/internal/db"
 )
@@ -30,6 +31,15 @@ func (s *Store) Transact(ctx context.Context, work func(tx *Tx) error) error {
 // EnqueueJob queues a job that runs at least once after the commit. Job arguments stay readable in
 // the database, so they hold IDs only.
 func (tx *Tx) EnqueueJob(ctx context.Context, args river.JobArgs) error {
-	_, err := tx.queue.InsertTx(ctx, tx.transaction, args, nil)
+	return tx.EnqueueJobs(ctx, []river.JobArgs{args})
+}
+
+// EnqueueJobs is EnqueueJob for any number of jobs, in one statement.
+func (tx *Tx) EnqueueJobs(ctx context.Context, jobs []river.JobArgs) error {
+	if len(jobs) == 0 {
+		return nil
+	}
+	params := lo.Map(jobs, func(args river.JobArgs, _ int) river.InsertManyParams { return river.InsertManyParams{Args: args} })
+	_, err := tx.queue.InsertManyTx(ctx, tx.transaction, params)
 	return err
 }

@@ -1,0 +1,41 @@
+package notification
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"porchlight/internal/access"
+	"porchlight/internal/api"
+	"porchlight/internal/db"
+	"porchlight/internal/realtime"
+	"porchlight/internal/store"
+)
+
+// PushGateway delivers a push to each device on which the member has registered a token.
+type PushGateway interface {
+	Send(ctx context.Context, memberID uuid.UUID, payload api.PushFrame) error
+}
+
+// SocketPushGateway delivers over the app's own socket, so it reaches a running app only.
+type SocketPushGateway struct {
+	Store *store.Store
+}
+
+// Send implements PushGateway.
+func (g SocketPushGateway) Send(ctx context.Context, memberID uuid.UUID, payload api.PushFrame) error {
+	tokens, err := g.Store.ListPushTokens(ctx, memberID)
+	if err != nil || len(tokens) == 0 {
+		return err
+	}
+	sessionIDs := lo.Map(tokens, func(token db.PushToken, _ int) uuid.UUID { return token.SessionID })
+	return g.Store.Transact(ctx, func(tx *store.Tx) error {
+		return realtime.PublishPush(ctx, tx, memberID, sessionIDs, payload)
+	})
+}
+
+func (h *Handler) RegisterPushToken(ctx context.Context, request api.RegisterPushTokenRequestObject) (api.RegisterPushTokenResponseObject, error) {
+	params := db.SavePushTokenParams{SessionID: access.GetViewer(ctx).SessionID, Token: request.Body.Token}
+	return api.RegisterPushToken204Response{}, h.Store.SavePushToken(ctx, params)
+}

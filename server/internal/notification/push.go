@@ -1,0 +1,64 @@
+package notification
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"porchlight/internal/access"
+	"porchlight/internal/api"
+	"porchlight/internal/db"
+	"porchlight/internal/store"
+)
+
+type pushNotificationArgs struct {
+	MemberID       uuid.UUID `json:"memberId"`
+	NotificationID uuid.UUID `json:"notificationId"`
+}
+
+func (pushNotificationArgs) Kind() string { return "push_notification" }
+
+type pushMessageArgs struct {
+	MemberID  uuid.UUID `json:"memberId"`
+	MessageID uuid.UUID `json:"messageId"`
+}
+
+func (pushMessageArgs) Kind() string { return "push_message" }
+
+// QueueMessagePush queues the push for a chat message, which has no notification row.
+func QueueMessagePush(ctx context.Context, tx *store.Tx, recipientID, messageID uuid.UUID) error {
+	return tx.EnqueueJob(ctx, pushMessageArgs{MemberID: recipientID, MessageID: messageID})
+}
+
+func (h *Handler) pushNotification(ctx context.Context, args pushNotificationArgs) error {
+	notification, err := h.getNotification(ctx, args.MemberID, args.NotificationID)
+	if err != nil {
+		return err
+	}
+	return h.sendPush(ctx, args.MemberID, getCategory(db.NotificationType(notification.Type)), api.PushFrame{
+		ID: notification.ID.String(), Title: notification.Title, Body: notification.Body, Path: notification.Path,
+	})
+}
+
+func (h *Handler) pushMessage(ctx context.Context, args pushMessageArgs) error {
+	message, err := h.Store.GetUnreadMessage(ctx, args.MessageID)
+	if err != nil {
+		return err
+	}
+	sender := access.BuildMemberSummary(args.MemberID, message.MemberSummary)
+	return h.sendPush(ctx, args.MemberID, categoryMessages, api.PushFrame{
+		ID:       args.MessageID.String(),
+		Title:    sender.Name,
+		Body:     message.Text,
+		Path:     "/chat/" + sender.ID.String(),
+		ThreadID: &message.ThreadID,
+	})
+}
+
+func (h *Handler) sendPush(ctx context.Context, memberID uuid.UUID, preference category, payload api.PushFrame) error {
+	recipient, err := h.Store.GetNotificationRecipient(ctx, memberID)
+	if err != nil || !preference.isEnabled(recipient) {
+		return err
+	}
+	return h.Push.Send(ctx, memberID, payload)
+}
