@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { App } from '@/App';
 import type { Adapters } from '@/platform';
 
+import { FakeNotificationCenter } from './adapters/fake-notifications';
 import { apiUrl, isBrowser, isLoginPanelHidden } from './environment';
 import { LoginPanel } from './logins/LoginPanel';
 
@@ -14,6 +15,7 @@ export function DevApp() {
   return (
     <View style={{ flex: 1 }}>
       <App apiUrl={apiUrl} adapters={adapters} />
+      {isBrowser && <FakeNotificationCenter />}
       {!isLoginPanelHidden && <LoginPanel adapters={adapters} />}
     </View>
   );

@@ -6,6 +6,8 @@ import { socket } from '@/platform/native/socket';
 
 import { fakeCalendar } from './fake-calendar';
 import { fakeDisplay } from './fake-display';
+import { fakeNotifications } from './fake-notifications';
+import { fakePush } from './fake-push';
 import { fakeSecureStorage } from './fake-secure-storage';
 import { fakeSharing } from './fake-sharing';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -19,8 +21,10 @@ export const adapters: Adapters = {
   display: fakeDisplay,
   location,
   map: { isAvailable: true, View: FakeMapView },
+  notifications: fakeNotifications,
   passkeys,
   photos: createPhotosAdapter(async (uri) => (await fetch(uri)).blob()),
+  push: fakePush,
   secureStorage: fakeSecureStorage,
   settings: { openSettings: async () => console.info('A phone opens the system Settings here.') },
   sharing: fakeSharing,

@@ -1,6 +1,9 @@
 import type { Adapters } from '@/platform';
 import { nativeAdapters } from '@/platform/native';
 
+import { fakePush } from './fake-push';
+
 export const adapters: Adapters = {
   ...nativeAdapters,
+  push: fakePush,
 };

@@ -1,5 +1,8 @@
 import { useRequestUpdates, useSocket } from '@/realtime';
 import { useChatSync } from '@/screens/chat/use-chat-sync';
+import { useBadgeSync } from '@/screens/notifications/use-badge-sync';
+import { useMarkOpenSubjectRead } from '@/screens/notifications/use-mark-read';
+import { usePush } from '@/screens/notifications/use-push';
 import { useExactLocationSync } from '@/screens/stays/use-exact-location-sync';
 
 /**
@@ -11,5 +14,8 @@ export function MemberServices() {
   useChatSync();
   useRequestUpdates();
   useExactLocationSync();
+  usePush();
+  useBadgeSync();
+  useMarkOpenSubjectRead();
   return null;
 }

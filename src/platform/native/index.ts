@@ -5,8 +5,10 @@ import { datePicker } from './date-picker';
 import { display } from './display';
 import { location } from './location';
 import { map } from './map';
+import { createNotifications } from './notifications';
 import { passkeys } from './passkeys';
 import { photos } from './photos';
+import { push } from './push';
 import { secureStorage } from './secure-storage';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -19,8 +21,10 @@ export const nativeAdapters: Adapters = {
   display,
   location,
   map,
+  notifications: createNotifications(),
   passkeys,
   photos,
+  push,
   secureStorage,
   settings,
   sharing,

@@ -2,6 +2,7 @@ import { usePagedQuery } from '@/api';
 import { listThreadsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { NotificationBell } from '@/components/NotificationBell';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { formatCount } from '@/lib/format';
@@ -16,7 +17,7 @@ export function InboxScreen() {
   const subtitle = unreadCount ? formatCount(unreadCount, 'unread message') : 'Your conversations';
 
   return (
-    <Screen header={<Header title="Inbox" subtitle={subtitle} />}>
+    <Screen header={<Header title="Inbox" subtitle={subtitle} trailing={<NotificationBell />} />}>
       <PagedList
         query={threads}
         renderItem={({ item }) => <ThreadRow thread={item} />}

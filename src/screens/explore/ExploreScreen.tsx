@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { Logo } from '@/components/Logo';
+import { NotificationBell } from '@/components/NotificationBell';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Wordmark } from '@/components/Wordmark';
@@ -30,7 +31,12 @@ export function ExploreScreen() {
           <Header
             showRule={false}
             leading={width >= MIN_WIDTH_WITH_LOGO && <Logo />}
-            trailing={<SegmentedControl label="View" options={viewOptions} value={view} onChange={setView} />}
+            trailing={
+              <>
+                <SegmentedControl label="View" options={viewOptions} value={view} onChange={setView} />
+                <NotificationBell />
+              </>
+            }
           >
             <Wordmark />
           </Header>

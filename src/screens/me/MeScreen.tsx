@@ -4,8 +4,10 @@ import { Icon } from '@/components/Icon';
 import { MemberRow } from '@/components/MemberRow';
 import { MenuGroup } from '@/components/MenuGroup';
 import { MenuRow } from '@/components/MenuRow';
+import { NotificationBell } from '@/components/NotificationBell';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useBadgeCounts } from '@/hooks/use-badge-counts';
 import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
@@ -13,10 +15,11 @@ import { useViewer } from '@/stores/session';
 export function MeScreen() {
   const viewer = useViewer();
   const { navigate } = useStackNavigation();
+  const { unansweredRequests, adminTasks } = useBadgeCounts();
   const confirmSignOut = useConfirmedSignOut();
 
   return (
-    <Screen header={<Header title="Me" />}>
+    <Screen header={<Header title="Me" trailing={<NotificationBell />} />}>
       <ScrollContent>
         <Card
           variant="highlight"
@@ -33,7 +36,12 @@ export function MeScreen() {
         </Card>
 
         <MenuGroup title="Stays and hosting">
-          <MenuRow icon="paper-plane-outline" label="Requests" onPress={() => navigate('Requests')} />
+          <MenuRow
+            icon="paper-plane-outline"
+            label="Requests"
+            badgeCount={unansweredRequests}
+            onPress={() => navigate('Requests')}
+          />
           <MenuRow icon="home-outline" label="My listings" onPress={() => navigate('MyListings')} />
           <MenuRow
             icon="options-outline"
@@ -44,7 +52,12 @@ export function MeScreen() {
 
         {viewer.role === 'admin' && (
           <MenuGroup title="Your community">
-            <MenuRow icon="shield-checkmark-outline" label="Admin" onPress={() => navigate('Admin')} />
+            <MenuRow
+              icon="shield-checkmark-outline"
+              label="Admin"
+              badgeCount={adminTasks}
+              onPress={() => navigate('Admin')}
+            />
           </MenuGroup>
         )}
 

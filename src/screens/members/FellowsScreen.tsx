@@ -10,6 +10,7 @@ import {
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form';
 import { Header } from '@/components/Header';
+import { NotificationBell } from '@/components/NotificationBell';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -74,7 +75,13 @@ export function FellowsScreen() {
 
   return (
     <Screen
-      header={<Header title="Fellows" subtitle={summary ? describeDirectory(summary) : 'Your community'} />}
+      header={
+        <Header
+          title="Fellows"
+          subtitle={summary ? describeDirectory(summary) : 'Your community'}
+          trailing={<NotificationBell />}
+        />
+      }
     >
       <PagedList
         query={members}

@@ -1,4 +1,7 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
 
 export type NotificationsParams = {
   Notifications: undefined;
@@ -10,4 +13,9 @@ export const notificationsPaths: RoutePaths<NotificationsParams> = {
   NotificationSettings: 'notification-settings',
 };
 
-export const notificationsScreens = <></>;
+export const notificationsScreens = (
+  <>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </>
+);
