@@ -12,6 +12,7 @@ import { SkeletonBlock } from '@/components/Skeleton';
 import { StayRequestRow } from '@/components/StayRequestCard';
 import { type CachedStayRequest, useStayRequest } from '@/hooks/use-stay-request';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
+import { PermissionPrompt } from '@/screens/notifications/PermissionNotice';
 
 import { ArrivalCard } from './ArrivalCard';
 import { PartyCard } from './PartyCard';
@@ -88,9 +89,11 @@ function ListingLink({ request }: { request: StayRequestSummary }) {
 function RequestDetails({ request }: { request: CachedStayRequest }) {
   // A host decides by the guest and their message. Otherwise the timeline matters more.
   const isDeciding = request.role === 'host' && request.status === 'pending';
+  const isWaiting = request.role === 'guest' && request.status === 'pending';
   return (
     <>
       <ReviewPrompt request={request} />
+      {isWaiting && <PermissionPrompt reason="Want to know as soon as your host answers?" />}
       {isDeciding && <PartyCard request={request} />}
       <Timeline request={request} />
       {!isDeciding && <PartyCard request={request} />}
