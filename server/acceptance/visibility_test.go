@@ -24,6 +24,10 @@ var ownerStatuses = map[string]struct {
 		f.viewers[asAdmin].SuspendMember(f.owner)
 		f.viewers[asOwner] = f.SignIn(f.owner.Email)
 	}},
+	"deleted": {false, func(f *visibilityFixture) {
+		f.owner.DeleteAccount()
+		f.viewers[asOwner] = f.SignIn(f.owner.Email)
+	}},
 	"reinstated": {true, func(f *visibilityFixture) {
 		// Only the status changes, because a real suspension would also cancel the guest's stays.
 		f.SetStatus(f.owner, db.MemberStatusSuspended)

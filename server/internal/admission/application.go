@@ -40,6 +40,10 @@ func (h *Handler) SubmitApplication(ctx context.Context, request api.SubmitAppli
 		if err != nil || previous.AppliedAt != nil {
 			return err
 		}
+		err = tx.LinkAddressFlag(ctx, db.LinkAddressFlagParams{ApplicantID: viewerID, EmailHMAC: computeAddressHMAC(h.Secret, applicant)})
+		if err != nil {
+			return err
+		}
 		return notifyAdmins(ctx, tx, viewerID)
 	})
 	if err != nil {

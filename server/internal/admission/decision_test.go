@@ -1,13 +1,13 @@
 package admission_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"porchlight/internal/api"
 	"porchlight/internal/db"
 	"porchlight/internal/servertest"
 )
@@ -17,7 +17,7 @@ func TestApprovedApplicantGetsEmail(t *testing.T) {
 	app := servertest.Start(t)
 	applicant := app.CreateMemberWithStatus("Sara Haddad", db.MemberStatusPending)
 
-	app.CreateAdmin("Amara Okafor").Post(fmt.Sprintf("/admin/members/%s/approve", applicant.ID), nil).RequireSuccess()
+	app.CreateAdmin("Amara Okafor").SubmitDecision(applicant, "approve").RequireSuccess()
 	app.RunQueuedJobs()
 
 	messages := app.Mailer.ListMessages(applicant.Email)
@@ -33,8 +33,34 @@ func TestConcurrentDecisionsGiveOneResultAndOneConflict(t *testing.T) {
 	actions := []string{"approve", "reject"}
 
 	responses := servertest.CallConcurrently(2, func(index int) *servertest.Response {
-		return admins[index].Post(fmt.Sprintf("/admin/members/%s/%s", applicant.ID, actions[index]), nil)
+		return admins[index].SubmitDecision(applicant, actions[index])
 	})
 
 	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 1}, servertest.CountStatuses(responses))
+}
+
+func TestRejectionCanBeReversed(t *testing.T) {
+	t.Parallel()
+	app, admin := startWithAdmin(t)
+	applicant := app.CreateMemberWithStatus("Sara Haddad", db.MemberStatusRejected)
+
+	admin.SubmitDecision(applicant, "approve-rejected").RequireSuccess()
+
+	assert.Equal(t, api.MemberStatusApproved, servertest.Decode[api.Viewer](applicant.Get("/me")).Status)
+}
+
+func TestReversalDoesNotEndSuspension(t *testing.T) {
+	t.Parallel()
+	app, admin := startWithAdmin(t)
+
+	response := admin.SubmitDecision(app.CreateMemberWithStatus("Marcus Doyle", db.MemberStatusSuspended), "approve-rejected")
+
+	response.RequireError(http.StatusConflict, api.ErrorCodeApplicationAlreadyDecided)
+}
+
+func TestIdentityThatHasNotAppliedCannotBeApproved(t *testing.T) {
+	t.Parallel()
+	app, admin := startWithAdmin(t)
+
+	admin.SubmitDecision(app.SignIn(applicantEmail), "approve").RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }

@@ -5,6 +5,7 @@ import (
 
 	"porchlight/internal/db"
 	"porchlight/internal/mail"
+	"porchlight/internal/notification"
 	"porchlight/internal/store"
 )
 
@@ -15,11 +16,20 @@ func GrantAdmin(ctx context.Context, database *store.Store, address string) erro
 		return err
 	}
 	return database.Transact(ctx, func(tx *store.Tx) error {
+		if err := tx.LockAdminActions(ctx); err != nil {
+			return err
+		}
 		admin, err := tx.FindOrCreateMember(ctx, db.FindOrCreateMemberParams{Email: email, Now: tx.Now})
 		if err != nil {
 			return err
 		}
 		if err := tx.ApproveAsAdmin(ctx, admin.ID); err != nil {
+			return err
+		}
+		if err := completeAdmission(ctx, tx, admin.ID); err != nil {
+			return err
+		}
+		if err := notification.PublishAdminBadgeChange(ctx, tx); err != nil {
 			return err
 		}
 		return tx.CreateAuditEntry(ctx, db.CreateAuditEntryParams{

@@ -1,4 +1,4 @@
-// Package admission takes applications and lets admins decide on them.
+// Package admission takes applications, keeps the roster that verifies them, and lets admins decide.
 package admission
 
 import (

@@ -72,7 +72,7 @@ func newFeatures(options Options) (*features, error) {
 		return nil, err
 	}
 	return &features{
-		accountHandler:      &account.Handler{Store: database, Secret: secret},
+		accountHandler:      &account.Handler{Store: database, Blobs: blobs, Secret: secret, Logger: options.Logger},
 		admissionHandler:    &admission.Handler{Store: database, Mailer: options.Mailer, Secret: secret},
 		authHandler:         &auth.Handler{Store: database, Mailer: options.Mailer, Secret: secret, RelyingParty: relyingParty},
 		chatHandler:         &chat.Handler{Store: database, ListRequests: stay.ListSummariesBetween},
