@@ -1,4 +1,5 @@
 import type { Adapters } from '@/platform';
+import { createDocumentsAdapter } from '@/platform/native/documents';
 import { location } from '@/platform/native/location';
 import { passkeys } from '@/platform/native/passkeys';
 import { createPhotosAdapter } from '@/platform/native/photos';
@@ -19,6 +20,7 @@ export const adapters: Adapters = {
   crashReports: { recordError: (error) => console.error('Crash report:', error) },
   datePicker: { Modal: FakeDatePicker },
   display: fakeDisplay,
+  documents: createDocumentsAdapter(async (uri) => (await fetch(uri)).arrayBuffer()),
   location,
   map: { isAvailable: true, View: FakeMapView },
   notifications: fakeNotifications,

@@ -6,6 +6,7 @@ import { seedModeration } from './moderation';
 import { seedFeed } from './posts';
 import { seedProfiles } from './profiles';
 import { seedReviews } from './reviews';
+import { seedRoster } from './roster';
 import { seedStays } from './stays';
 
 /** Fills an empty development database through the API, with dates relative to today. */
@@ -15,6 +16,7 @@ export default async function seedCommunity() {
 
   const sessions = await seedAccounts();
   await seedProfiles(sessions);
+  await seedRoster(sessions);
   const listingIds = await seedHosting(sessions);
   const completedStays = await seedStays(sessions, listingIds);
   await seedReviews(sessions, completedStays);

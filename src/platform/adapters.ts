@@ -2,6 +2,7 @@ import type { CalendarAdapter } from './calendar';
 import type { CrashReportsAdapter } from './crash-reports';
 import type { DatePickerAdapter } from './date-picker';
 import type { DisplayAdapter } from './display';
+import type { DocumentsAdapter } from './documents';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NotificationsAdapter } from './notifications';
@@ -19,6 +20,7 @@ export interface Adapters {
   crashReports: CrashReportsAdapter;
   datePicker: DatePickerAdapter;
   display: DisplayAdapter;
+  documents: DocumentsAdapter;
   location: LocationAdapter;
   map: MapAdapter;
   notifications: NotificationsAdapter;

@@ -11,6 +11,7 @@ export function createFakeAdapters(): Adapters {
     crashReports: { recordError: jest.fn() },
     datePicker: { Modal: () => null },
     display: { useFontScale: () => 1 },
+    documents: { pickDocument: jest.fn() },
     location: {
       isPermissionDenied: jest.fn(async () => true),
       requestPermission: jest.fn(async () => false),

@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { createCrashReports } from './crash-reports';
 import { datePicker } from './date-picker';
 import { display } from './display';
+import { documents } from './documents';
 import { location } from './location';
 import { map } from './map';
 import { createNotifications } from './notifications';
@@ -19,6 +20,7 @@ export const nativeAdapters: Adapters = {
   crashReports: createCrashReports(),
   datePicker,
   display,
+  documents,
   location,
   map,
   notifications: createNotifications(),

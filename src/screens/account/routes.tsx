@@ -1,4 +1,7 @@
-import type { RoutePaths } from '@/navigation/stack';
+import { type RoutePaths, Stack } from '@/navigation/stack';
+
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportDataScreen } from './ExportDataScreen';
 
 export type AccountParams = {
   ExportData: undefined;
@@ -10,4 +13,9 @@ export const accountPaths: RoutePaths<AccountParams> = {
   DeleteAccount: 'delete-account',
 };
 
-export const accountScreens = <></>;
+export const accountScreens = (
+  <>
+    <Stack.Screen name="ExportData" component={ExportDataScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
