@@ -36,7 +36,7 @@ export function ReviewCard({ review }: { review: Review }) {
           member={author}
           subtitle={joinDetails(roleLabels[review.authorRole], formatMonth(review.createdAt))}
           onPress={
-            author.deleted ? undefined : () => navigation.push('MemberProfile', { memberId: author.id })
+            author.deleted ? undefined : () => navigation.navigate('MemberProfile', { memberId: author.id })
           }
           trailing={
             !isOwnReview && (

@@ -26,6 +26,7 @@ import { buildLinking } from './linking';
 import { MemberServices } from './MemberServices';
 import { navigationRef } from './navigation-ref';
 import { Stack } from './stack';
+import { extendStackRouter } from './stack-router';
 import { Tabs } from './Tabs';
 
 /** A route exists only at its access level, and each level opens on its first screen. */
@@ -97,7 +98,7 @@ export function RootNavigator({ viewer }: { viewer?: Viewer }) {
         theme={theme}
         onReady={handleReady}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator UNSTABLE_router={extendStackRouter} screenOptions={{ headerShown: false }}>
           <Stack.Group navigationKey={accessLevel}>{screensByAccess[accessLevel]}</Stack.Group>
         </Stack.Navigator>
         {isReady && accessLevel === 'approved' && <MemberServices />}

@@ -14,7 +14,7 @@ export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps
 /** The deep-link path of each of a feature's routes. */
 export type RoutePaths<Params extends object> = PathConfigMap<Params>;
 
-/** `useNavigation` with the stack's own methods: `push`, `replace` and `popTo`. */
+/** `useNavigation` with the stack's own methods: `replace` and `popTo`. */
 export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
 }

@@ -10,6 +10,4 @@ export const chatPaths: RoutePaths<ChatParams> = {
   Chat: 'chat/:memberId',
 };
 
-export const chatScreens = (
-  <Stack.Screen name="Chat" component={ChatScreen} getId={({ params }) => params.memberId} />
-);
+export const chatScreens = <Stack.Screen name="Chat" component={ChatScreen} />;

@@ -12,7 +12,7 @@ export function PostByline({ post, showKind = false }: { post: Post; showKind?: 
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { label, icon, tone } = postKinds[post.kind];
-  const openProfile = () => navigation.push('MemberProfile', { memberId: post.author.id });
+  const openProfile = () => navigation.navigate('MemberProfile', { memberId: post.author.id });
   return (
     <Row wrap gap="xs">
       <Column style={styles.author}>

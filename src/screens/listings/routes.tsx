@@ -20,11 +20,7 @@ export const listingsPaths: RoutePaths<ListingsParams> = {
 export const listingsScreens = (
   <>
     <Stack.Screen name="MyListings" component={MyListingsScreen} />
-    <Stack.Screen
-      name="ListingEditor"
-      component={ListingEditorScreen}
-      getId={({ params }) => params?.listingId ?? 'new'}
-    />
+    <Stack.Screen name="ListingEditor" component={ListingEditorScreen} />
     <Stack.Screen name="HostingPreferences" component={HostingPreferencesScreen} />
   </>
 );

@@ -29,7 +29,7 @@ export function ProfileListings({ profile: { member, listings }, isOwn }: Sectio
 }
 
 export function ProfileReviews({ profile: { member, rating, reviews }, isOwn }: SectionProps) {
-  const { push } = useStackNavigation();
+  const { navigate } = useStackNavigation();
   return (
     <>
       <SectionTitle title="Reviews" />
@@ -51,7 +51,7 @@ export function ProfileReviews({ profile: { member, rating, reviews }, isOwn }: 
           compact
           variant="outline"
           label={`Show all ${formatCount(rating.count, 'review')}`}
-          onPress={() => push('Reviews', { memberId: member.id })}
+          onPress={() => navigate('Reviews', { memberId: member.id })}
         />
       )}
     </>

@@ -23,7 +23,7 @@ export function OfferCard({ plan, offer }: OfferCardProps) {
         <MemberRow
           member={host}
           subtitle={`Offered ${formatTimeAgo(offer.createdAt)}`}
-          onPress={() => navigation.push('MemberProfile', { memberId: host.id })}
+          onPress={() => navigation.navigate('MemberProfile', { memberId: host.id })}
           trailing={
             <IconButton
               icon="chatbubble-outline"

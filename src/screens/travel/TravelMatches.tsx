@@ -85,7 +85,7 @@ function MemberMatches({
                 key={postId}
                 member={author}
                 caption={formatDateRange(travelFrom, travelTo)}
-                onPress={() => navigation.push('PostDetail', { postId })}
+                onPress={() => navigation.navigate('PostDetail', { postId })}
               />
             ))}
           </ChipRow>
@@ -100,7 +100,7 @@ function MemberMatches({
                 key={member.id}
                 member={member}
                 caption={member.organization ?? member.city}
-                onPress={() => navigation.push('MemberProfile', { memberId: member.id })}
+                onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
               />
             ))}
           </ChipRow>

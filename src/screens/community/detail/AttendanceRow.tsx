@@ -25,7 +25,7 @@ export function AttendanceRow({ event, attendees = [] }: { event: Post; attendee
     <Row wrap gap="sm">
       <AppPressable
         accessibilityHint="Shows the list"
-        onPress={() => navigation.push('Attendees', { postId: event.id })}
+        onPress={() => navigation.navigate('Attendees', { postId: event.id })}
         style={styles.attendees}
       >
         {attendees.length > 0 && (

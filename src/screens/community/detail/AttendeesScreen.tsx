@@ -22,7 +22,7 @@ export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>)
       <PagedList
         query={attendees}
         renderItem={({ item: member }) => (
-          <Card padding="md" onPress={() => navigation.push('MemberProfile', { memberId: member.id })}>
+          <Card padding="md" onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}>
             <MemberRow
               member={member}
               avatarSize={52}

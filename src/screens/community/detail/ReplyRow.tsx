@@ -21,7 +21,7 @@ export const ReplyRow = memo(function ReplyRow({ postId, reply }: { postId: stri
     <Row gap="xxs" align="flex-start">
       <AppPressable
         aria-label={`${author.name}’s profile`}
-        onPress={() => navigation.push('MemberProfile', { memberId: author.id })}
+        onPress={() => navigation.navigate('MemberProfile', { memberId: author.id })}
         style={styles.avatar}
       >
         <Avatar member={author} size={38} />
