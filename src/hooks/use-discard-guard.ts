@@ -1,7 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { confirmAction } from '@/components/overlay';
+import { useStackNavigation } from '@/navigation/stack';
+
+type RunningSave = { deferredAction?: NavigationAction };
 
 function confirmDiscard() {
   return confirmAction({
@@ -13,26 +16,27 @@ function confirmDiscard() {
   });
 }
 
-/**
- * Asks before the screen is removed with unsaved changes: by its back button, the iOS swipe or Android's
- * back button. Navigation inside the callback of the returned `runUnguarded` leaves without asking.
- */
+/** Asks before the screen is removed with unsaved changes: by its back button, the iOS swipe or Android's back. */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {
-  const navigation = useNavigation();
-  const isSuspendedRef = useRef(false);
+  const navigation = useStackNavigation();
+  const runningSaveRef = useRef<RunningSave>(undefined);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSuspendedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
+    if (runningSaveRef.current) runningSaveRef.current.deferredAction = action;
+    else if (await confirmDiscard()) navigation.dispatch(action);
   });
 
-  async function runUnguarded(action: () => unknown) {
-    isSuspendedRef.current = true;
+  /** Defers leaving until `save` resolves, and then leaves without asking. If it rejects, the screen stays. */
+  async function runSave(save: () => Promise<unknown>) {
+    const runningSave: RunningSave = {};
+    runningSaveRef.current = runningSave;
     try {
-      await action();
+      await save();
     } finally {
-      isSuspendedRef.current = false;
+      runningSaveRef.current = undefined;
     }
+    if (runningSave.deferredAction) navigation.dispatch(runningSave.deferredAction);
   }
 
-  return { runUnguarded };
+  return { runSave };
 }

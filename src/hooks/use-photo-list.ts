@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/api';
 import { uploadPhoto } from '@/api/upload-photo';
@@ -32,6 +32,9 @@ export function usePhotoList(initialKeys: readonly string[], maxCount: number) {
   const { photos } = useAdapters();
   const [items, setItems] = useState<PhotoItem[]>(() => initialKeys.map((key) => ({ id: key, key })));
   const [isAccessDenied, setIsAccessDenied] = useState(false);
+
+  const abortUploads = useEffectEvent(() => items.forEach(({ source }) => source?.abortController.abort()));
+  useEffect(() => () => abortUploads(), []);
 
   function updateItem(id: string, changes: Partial<PhotoItem>) {
     setItems((current) => current.map((item) => (item.id === id ? { ...item, ...changes } : item)));

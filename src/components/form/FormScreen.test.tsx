@@ -133,6 +133,16 @@ describe('leaving', () => {
     expect(getRouteName()).toBe(expectedRoute);
   });
 
+  test('going back during a save that fails keeps the form open', async () => {
+    apiMock.onPost('/notes').reply(() => {
+      fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+      return [503];
+    });
+    const { getRouteName } = await renderWithMessage(VALID_MESSAGE);
+    await pressButton('Save');
+    expect(getRouteName()).toBe('Subject');
+  });
+
   test('a successful save leaves without a prompt', async () => {
     const { getRouteName } = await renderWithMessage(VALID_MESSAGE);
     await pressButton('Save');

@@ -41,9 +41,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   children,
 }: FormScreenProps<Input, Output>) {
   const { isDirty } = useFormState({ control: form.control });
-  const { runUnguarded } = useDiscardGuard(hasUnsavedChanges ?? isDirty);
+  const { runSave } = useDiscardGuard(hasUnsavedChanges ?? isDirty);
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, (values) =>
-    runUnguarded(() => onSubmit(values)),
+    runSave(() => onSubmit(values)),
   );
 
   const button = (

@@ -109,3 +109,13 @@ it('links to Settings when library access is denied', async () => {
 
   expect(adapters.settings.openSettings).toHaveBeenCalled();
 });
+
+it('aborts its uploads when the form closes', async () => {
+  apiMock.onPost('/media').reply(() => new Promise(() => {}));
+  const { unmount } = renderField();
+  await pressButton('Add photos');
+
+  unmount();
+
+  expect(apiMock.history.post[0].signal.aborted).toBe(true);
+});
