@@ -88,7 +88,11 @@ export function NextPageRow({ query }: { query: NextPageStatus }) {
   const { colors } = useTheme();
   const styles = useStyles();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.nextPage} />;
+    return (
+      <View accessible role="progressbar" aria-label="Loading more" style={styles.nextPage}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      </View>
+    );
   }
   if (!query.isFetchNextPageError) return null;
 

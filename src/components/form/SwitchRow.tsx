@@ -46,7 +46,8 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
         <RowLabel label={label} description={description} />
       </AppPressable>
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={toggleValue}
         disabled={disabled}

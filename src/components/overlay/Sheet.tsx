@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { createStyles } from '@/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
+import { ScreenModal } from './ScreenModal';
 import { SheetPanel } from './SheetPanel';
 
 type SheetProps = {
@@ -28,13 +29,7 @@ export function Sheet({ visible, title, onClose, footer, fullHeight = false, chi
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
         <SheetPanel fullHeight={fullHeight} onClose={onClose}>
           <Row gap="md" style={styles.header}>
@@ -57,7 +52,7 @@ export function Sheet({ visible, title, onClose, footer, fullHeight = false, chi
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </SheetPanel>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+
+import { FullScreenModal } from './ScreenModal';
 
 type TopLayerProps = PropsWithChildren<{ label: string; onDismiss: () => void }>;
 
@@ -24,14 +26,8 @@ export function TopLayer({ label, onDismiss, children }: TopLayerProps) {
     );
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <FullScreenModal aria-label={label} onRequestClose={onDismiss}>
       {children}
-    </Modal>
+    </FullScreenModal>
   );
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyles, fixedColors } from '@/theme';
 
 import { IconButton } from '../IconButton';
+import { ScreenModal } from '../overlay/ScreenModal';
 import { describePhoto, PhotoCounter } from './PhotoCounter';
 import { useViewerGestures } from './use-viewer-gestures';
 import { ViewerPage } from './ViewerPage';
@@ -32,14 +33,7 @@ export function PhotoViewer({ photoKeys, initialIndex = 0, onClose }: PhotoViewe
   useAnnouncement(describePhoto(index, count));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <ScreenModal animationType="fade" aria-label="Photo viewer" onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
@@ -96,7 +90,7 @@ export function PhotoViewer({ photoKeys, initialIndex = 0, onClose }: PhotoViewe
           </View>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { usePagedQuery } from '@/api';
 import { listListingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
@@ -16,11 +14,9 @@ export function StackedListingsSheet({ point, onClose }: { point: Point; onClose
   const query = usePagedQuery(
     listListingsInfiniteOptions({ query: { ...filterQuery, approxLat: point.lat, approxLng: point.lng } }),
   );
-  // A modal would cover the listing that a row opens.
-  const isFocused = useIsFocused();
 
   return (
-    <Sheet visible={isFocused} title="Stays in this area" onClose={onClose}>
+    <Sheet visible title="Stays in this area" onClose={onClose}>
       <QueryContent inline query={query} skeleton={<SkeletonRows count={2} />}>
         {() => query.items.map((listing) => <ListingRow key={listing.id} listing={listing} />)}
       </QueryContent>
