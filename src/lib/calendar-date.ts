@@ -24,16 +24,23 @@ export function countNights(checkIn: string, checkOut: string) {
   return dayjs.utc(checkOut).diff(dayjs.utc(checkIn), 'day');
 }
 
-/** Returns the date on which `instant` falls in `timeZone`, which defaults to the device's. */
-export function getCalendarDate(instant: string | Date, timeZone?: string) {
-  if (!timeZone) return dayjs(instant).format(DATE_FORMAT);
-
-  // dayjs's timezone plugin parses a localized date string, which Hermes cannot do.
-  const options = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone } as const;
-  const [month, day, year] = formatWithOptions(new Date(instant), options, 'en-US').split('/');
-  return `${year}-${month}-${day}`;
+/** Returns the date on which `instant` falls in the device's time zone. */
+export function getCalendarDate(instant: string | Date) {
+  return dayjs(instant).format(DATE_FORMAT);
 }
 
+/** `timeZone` defaults to the device's. */
 export function getToday(timeZone?: string) {
-  return getCalendarDate(new Date(), timeZone);
+  const now = new Date();
+  if (!timeZone) return getCalendarDate(now);
+
+  try {
+    // dayjs's timezone plugin parses a localized date string, which Hermes cannot do.
+    const options = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone } as const;
+    const [month, day, year] = formatWithOptions(now, options, 'en-US').split('/');
+    return `${year}-${month}-${day}`;
+  } catch {
+    // Hermes knows only the system's time zones, and older systems lack names such as Europe/Kyiv.
+    return getCalendarDate(now);
+  }
 }

@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 
 import { countNights, getCalendarDate, getToday } from '../calendar-date';
-import { formatCalendarDate, formatDate, type DateStyle } from './dates';
+import { formatCalendarDate, formatDate } from './dates';
 import { formatWithOptions, getClockOptions } from './locale';
 
 const DAYS_PER_WEEK = 7;
@@ -18,11 +18,8 @@ export function formatTimeOfDay(time: string) {
 }
 
 /** "2 Mar, 09:14" */
-export function formatDateTime(
-  instant: string,
-  { style, timeZone }: { style?: DateStyle; timeZone?: string } = {},
-) {
-  return `${formatDate(getCalendarDate(instant, timeZone), style)}, ${formatTime(instant, timeZone)}`;
+export function formatDateTime(instant: string) {
+  return `${formatDate(getCalendarDate(instant))}, ${formatTime(instant)}`;
 }
 
 function measureAge(instant: string) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { StayRequestSummary, StayRole } from '@/api/generated';
+import { zStayRole } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
@@ -29,7 +30,8 @@ export function RequestsScreen({ route }: ScreenProps<'Requests'>) {
   const queries = { guest: useStayRequests('guest'), host: useStayRequests('host') };
   const guestCount = queries.guest.items.filter(awaitsAnswer).length;
   const hostCount = queries.host.items.filter(awaitsAnswer).length;
-  const [role, setRole] = useState(route.params?.role ?? 'guest');
+  // A deep link may name an unknown role.
+  const [role, setRole] = useState(zStayRole.catch('guest').parse(route.params?.role));
   const query = queries[role];
 
   function renderRequest({ item, index }: { item: StayRequestSummary; index: number }) {
