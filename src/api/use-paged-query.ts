@@ -31,8 +31,11 @@ export function usePagedQuery<Data extends Page<unknown>, Failure, Key extends Q
     [query.data],
   );
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadMore() {
+    if (!query.hasNextPage) return;
+    // A list reports its end once, so a call during a refetch waits for it.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, items, loadMore };

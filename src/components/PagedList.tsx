@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -20,7 +21,7 @@ type PagedListProps<Item> = QueryFallbackOptions &
     empty: ReactElement;
     /** Scrolls with the rows and stays mounted in every state, so a search field keeps its focus. */
     header?: ReactElement | null;
-    ref?: Ref<FlashListRef<Item>>;
+    ref?: RefObject<FlashListRef<Item> | null>;
   };
 
 function getItemKey(item: object, index: number) {
@@ -33,11 +34,15 @@ export function PagedList<Item extends object>({
   header,
   skeleton,
   unavailable,
+  ref,
   ...listProps
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
   const [listHeight, setListHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const emptyHeight = Math.max(0, listHeight - headerHeight - padding.paddingTop - padding.paddingBottom);
@@ -45,6 +50,7 @@ export function PagedList<Item extends object>({
   return (
     <View style={styles.container} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
       <FlashList
+        ref={listRef}
         data={query.items}
         keyExtractor={getItemKey}
         contentContainerStyle={padding}

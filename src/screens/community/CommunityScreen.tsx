@@ -1,9 +1,8 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { usePagedQuery } from '@/api';
-import type { Post, PostKind } from '@/api/generated';
+import type { PostKind } from '@/api/generated';
 import { listPostsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { zPostKind } from '@/api/generated/zod.gen';
 import { Chip } from '@/components/Chip';
@@ -27,8 +26,6 @@ export function CommunityScreen() {
     ...listPostsInfiniteOptions({ query: { kind } }),
     subscribed: useIsFocused(),
   });
-  const listRef = useRef<FlashListRef<Post>>(null);
-  useScrollToTop(listRef);
 
   const { icon, tone, pluralLabel, purpose, createLabel } = postKinds[kind ?? 'post'];
   const openComposer = () => navigation.navigate('PostComposer', { kind });
@@ -44,7 +41,6 @@ export function CommunityScreen() {
       }
     >
       <PagedList
-        ref={listRef}
         query={feed}
         getItemType={(post) => post.kind}
         renderItem={({ item }) => <PostCard post={item} />}

@@ -1,9 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
-
 import { usePagedQuery } from '@/api';
-import type { ListingSummary } from '@/api/generated';
 import { listListingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ListingCard, ListingCardSkeleton } from '@/components/ListingCard';
 import { PagedList } from '@/components/PagedList';
@@ -15,14 +10,11 @@ import { NoListings } from './NoListings';
 export function ExploreList({ onOpenFilter }: { onOpenFilter: (name: FilterName) => void }) {
   const filterQuery = buildFilterQuery(useExploreFilters());
   const query = usePagedQuery(listListingsInfiniteOptions({ query: filterQuery }));
-  const listRef = useRef<FlashListRef<ListingSummary>>(null);
-  useScrollToTop(listRef);
 
   return (
     <PagedList
       // A new search starts at the top.
       key={JSON.stringify(filterQuery)}
-      ref={listRef}
       query={query}
       renderItem={({ item }) => <ListingCard listing={item} />}
       skeleton={
