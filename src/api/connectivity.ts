@@ -19,11 +19,19 @@ export function observeDeviceState(): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // iOS reports no network change to an app in the background.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }

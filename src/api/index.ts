@@ -1,6 +1,6 @@
 export { type ApiError, type ApiErrorCode, hasErrorCode, toApiError } from './api-error';
 export { buildApiUrl, buildAuthHeaders } from './client';
-export { useIsOnline } from './connectivity';
+export { useIsInForeground, useIsOnline } from './connectivity';
 export { getErrorMessage } from './error-messages';
 export { findCachedItem } from './find-cached-item';
 export { buildTagFilter, invalidateTags, queryClient } from './query-client';

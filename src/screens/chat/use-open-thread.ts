@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { useIsInForeground } from '@/api';
 import type { Thread } from '@/api/generated';
 import { markThreadReadMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -9,14 +10,10 @@ import { useOpenThreadStore } from '@/stores/open-thread';
 
 import { advanceReadMarker, refreshInbox } from './thread-cache';
 
-function useIsScreenVisible(): boolean {
-  const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  return useIsFocused() && isAppInForeground;
-}
-
 /** While the member can see the thread, records it as the open one and marks its messages as read. */
 export function useOpenThread({ id: threadId, member, messages, readSequence }: Thread): void {
-  const isVisible = useIsScreenVisible();
+  const isInForeground = useIsInForeground();
+  const isVisible = useIsFocused() && isInForeground;
   const { mutate: markRead } = useMutation({
     ...markThreadReadMutation(),
     // Offline, the call waits for the network, also after the screen has closed.

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useIsInForeground } from '@/api';
 import { markNotificationsReadMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useBadgeCounts } from '@/hooks/use-badge-counts';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -22,15 +22,16 @@ function getOpenSubjectId(): string | undefined {
 export function useMarkOpenSubjectRead() {
   const { unreadNotifications } = useBadgeCounts();
   const { mutate } = useMarkRead();
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    if (unreadNotifications === 0) return;
+    if (unreadNotifications === 0 || !isInForeground) return;
 
     function markOpenSubjectRead() {
       const subjectId = getOpenSubjectId();
-      if (subjectId && AppState.currentState === 'active') mutate({ body: { subjectId } });
+      if (subjectId) mutate({ body: { subjectId } });
     }
     markOpenSubjectRead();
     return navigationRef.addListener('state', markOpenSubjectRead);
-  }, [unreadNotifications, mutate]);
+  }, [unreadNotifications, isInForeground, mutate]);
 }

@@ -48,6 +48,14 @@ describe('restoreSession', () => {
   });
 });
 
+test('signing in discards data that was cached after the previous sign-out', async () => {
+  queryClient.setQueryData(cachedQueryKey, { items: [] });
+
+  await signIn(adapters, { token: 'next-token', viewer: buildViewer() });
+
+  expect(queryClient.getQueryData(cachedQueryKey)).toBeUndefined();
+});
+
 describe('an established session', () => {
   let stopObserving: () => void;
 

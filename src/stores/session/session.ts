@@ -30,6 +30,8 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
 
 export async function signIn(adapters: Adapters, { token, viewer }: NewSession): Promise<void> {
   await adapters.secureStorage.setItem(TOKEN_KEY, token);
+  // A response to the previous member may have arrived after their session was cleared.
+  queryClient.clear();
   setViewer(viewer);
   setSessionToken(token);
 }
