@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     // Passkeys belong to the server's host name.
     associatedDomains: apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : undefined,
     googleServicesFile: iosFile,
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -39,13 +40,20 @@ const config: ExpoConfig = {
     googleServicesFile: androidFile,
     // The offline cache holds members' messages, which must not be copied to a cloud backup.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these. The map needs only the approximate location, and the calendar form needs none.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     [
       'expo-build-properties',
       {
-        ios: { useFrameworks: 'static' },
+        ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
         android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
       },
     ],
@@ -66,7 +74,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    // The app's text is English, so its layout must not mirror on a right-to-left system.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {
@@ -79,6 +88,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    './plugins/with-notification-icon',
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: {

@@ -1,9 +1,19 @@
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
+import { useTheme } from '@/theme';
+
 import type { DatePickerAdapter, DatePickerProps } from '../date-picker';
 
 function DatePickerModal({ value, ...props }: DatePickerProps) {
-  return <DateTimePickerModal date={value} {...props} />;
+  const { isDark } = useTheme();
+  return (
+    <DateTimePickerModal
+      date={value}
+      isDarkModeEnabled={isDark}
+      themeVariant={isDark ? 'dark' : 'light'}
+      {...props}
+    />
+  );
 }
 
 export const datePicker: DatePickerAdapter = { Modal: DatePickerModal };

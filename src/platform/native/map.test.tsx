@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import MapView, { Marker } from 'react-native-maps';
 
@@ -72,4 +72,10 @@ test('reports where a marker is dropped', () => {
   });
 
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+});
+
+test('stops redrawing a marker after it has appeared', async () => {
+  renderMap({ markers: [{ key: 'pin', label: 'Pin', point: { lat: 0, lng: 0 }, content: <></> }] });
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(false));
 });

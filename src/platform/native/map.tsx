@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,6 +17,8 @@ const ANIMATION_DURATION_MS = 350;
 const REDUCED_ANIMATION_DURATION_MS = 1;
 /** Google Maps wraps both edges of a region, so a span of 360 degrees would become zero. */
 const MAX_LNG_SPAN = 359;
+/** Tracking redraws a marker on every frame. */
+const MARKER_TRACKING_DURATION_MS = 500;
 
 function toLatLng({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
@@ -35,12 +37,19 @@ function toRegion(bounds: Bounds): Region {
 }
 
 function GoogleMarker({ marker }: { marker: MapViewMarker }) {
+  // A marker is a bitmap of its view. Without tracking, it can be captured before its text is drawn.
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsTracking(false), MARKER_TRACKING_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <Marker
       coordinate={toLatLng(marker.point)}
       anchor={{ x: 0.5, y: marker.anchor === 'bottom' ? 1 : 0.5 }}
       accessibilityLabel={marker.label}
-      tracksViewChanges={false}
+      tracksViewChanges={isTracking}
       stopPropagation
       draggable={marker.onDragEnd !== undefined}
       onPress={marker.onPress}

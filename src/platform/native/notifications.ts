@@ -16,6 +16,9 @@ const ASKED_KEY = 'porchlight.notificationPermissionAsked';
 
 const CHANNEL = { id: 'activity', name: 'Requests and messages', importance: AndroidImportance.HIGH };
 
+/** The drawable that plugins/with-notification-icon.js adds. */
+const SMALL_ICON = 'ic_notification';
+
 /** Android renders a notification's title and body as HTML. */
 function encodeText(text: string): string {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
@@ -58,7 +61,7 @@ export function createNotifications(): NotificationsAdapter {
         title: encodeText(title),
         body: encodeText(body),
         data: { path },
-        android: { channelId: CHANNEL.id, pressAction: { id: 'default' } },
+        android: { channelId: CHANNEL.id, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
       });
     },
     onOpen(handler) {
