@@ -10,8 +10,8 @@ test('an admin removes a listing that a member has reported', async ({ openApp }
   const reporterPage = await openApp(await createMember('Petra Novak'), `/listings/${listing.id}`);
   const adminPage = await openApp(await createAdmin('Odile Marchand'), '/admin?section=reports');
 
-  await reporterPage.getByRole('button', { name: 'More options' }).click();
-  await reporterPage.getByRole('button', { name: /^Report/ }).click();
+  await reporterPage.getByRole('button', { name: 'Listing options' }).click();
+  await reporterPage.getByRole('button', { name: 'Report listing' }).click();
   await reporterPage.getByRole('radio', { name: 'Asking for payment' }).click();
   await reporterPage.getByRole('button', { name: 'Send report' }).click();
   await reporterPage.getByRole('button', { name: 'Done' }).click();
@@ -31,8 +31,8 @@ test('a block names the stay that it cancels, then cancels it', async ({ openApp
   const stay = await createAcceptedStay(host, guest, listing.id);
   const page = await openApp(guest, `/members/${host.id}`);
 
-  await page.getByRole('button', { name: 'More options' }).click();
-  await page.getByRole('button', { name: /^Block/ }).click();
+  await page.getByRole('button', { name: 'Profile options' }).click();
+  await page.getByRole('button', { name: 'Block member' }).click();
   await expect(page.getByText('1 stay will be cancelled')).toBeVisible();
   await page.getByRole('button', { name: 'Block Bruno' }).click();
 
