@@ -3196,8 +3196,10 @@ components:
             $ref: '#/components/schemas/Report'
     ReportGroupPage:
       type: object
-      required: [items]
+      required: [items, totalCount]
       properties:
+        totalCount:
+          type: integer
         items:
           type: array
           items:

@@ -73,7 +73,7 @@ async function seedOpenReports(
   { ethan, linh, giulia, arjun, anders }: SeedSessions,
   listingIds: SeedListingIds,
 ) {
-  const post = await runHoursAgo(30 * 24, () =>
+  const post = await runHoursAgo(10 * 24, () =>
     publishPost(ethan, {
       kind: 'opportunity',
       title: '20% off my pitch coaching',

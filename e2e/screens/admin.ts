@@ -18,13 +18,19 @@ function pressButton(name: string) {
 
 defineScreens('admin', [
   { name: 'reports', member, path: reportsPath, states: ['loading', 'error', 'offline'] },
+  {
+    name: 'reports-listing',
+    member,
+    path: reportsPath,
+    prepare: (page) => page.getByText('Reported by Anders').scrollIntoViewIfNeeded(),
+  },
   { name: 'reports-removal', member, path: reportsPath, prepare: pressButton('Remove') },
   {
     name: 'reports-empty',
     member,
     path: membersPath,
     async prepare(page) {
-      await page.route('**/admin/reports*', (route) => route.fulfill({ json: { items: [] } }));
+      await page.route('**/admin/reports*', (route) => route.fulfill({ json: { items: [], totalCount: 0 } }));
       await page.getByRole('tab', { name: 'Reports' }).click();
     },
   },

@@ -274,8 +274,9 @@ components:
           items: { $ref: '#/components/schemas/Report' }
     ReportGroupPage:
       type: object
-      required: [items]
+      required: [items, totalCount]
       properties:
+        totalCount: { type: integer }
         items: { type: array, items: { $ref: '#/components/schemas/ReportGroup' } }
         nextCursor: { type: string }
     CancellationPreview:

@@ -39,7 +39,8 @@ func (h *Handler) ListReportGroups(ctx context.Context, request api.ListReportGr
 	})
 	// Another admin may have resolved a target between the two queries.
 	groups = lo.Filter(groups, func(group api.ReportGroup, _ int) bool { return len(group.Reports) > 0 })
-	return api.ListReportGroups200JSONResponse{Items: groups, NextCursor: nextCursor}, nil
+	totalCount, err := h.Store.CountOpenReportTargets(ctx, viewerID)
+	return api.ListReportGroups200JSONResponse{Items: groups, NextCursor: nextCursor, TotalCount: totalCount}, err
 }
 
 func buildReportGroup(viewerID uuid.UUID, target db.ListOpenReportTargetsRow, rows []db.ListOpenReportsRow) api.ReportGroup {

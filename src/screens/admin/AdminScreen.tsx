@@ -5,17 +5,26 @@ import { IconButton } from '@/components/IconButton';
 import { showActionSheet } from '@/components/overlay';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { formatCount } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/stack';
+import { ApplicantList } from '@/screens/admission/ApplicantList';
+import { useApplicantCount } from '@/screens/admission/use-applicants';
 import { useViewer } from '@/stores/session';
 import { createStyles } from '@/theme';
 
 import { MemberList } from './members/MemberList';
 import { ReportList } from './reports/ReportList';
+import { useLiveReportCount } from './reports/use-report-groups';
 
 export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
   const styles = useStyles();
   const { community } = useViewer();
-  const section = route.params?.section ?? 'reports';
+  const section = route.params?.section ?? 'applicants';
+  const applicantCount = useApplicantCount();
+  const reportCount = useLiveReportCount();
+  const subtitle = applicantCount
+    ? `${formatCount(applicantCount, 'applicant is', 'applicants are')} waiting`
+    : community.name;
 
   function showMenu() {
     showActionSheet([
@@ -31,18 +40,20 @@ export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
 
   const menuButton = <IconButton icon="settings-outline" label="Admin tools" onPress={showMenu} />;
   return (
-    <Screen header={<Header back title="Admin" subtitle={community.name} trailing={menuButton} />}>
+    <Screen header={<Header back title="Admin" subtitle={subtitle} trailing={menuButton} />}>
       <View style={styles.sections}>
         <SegmentedControl
           label="Admin sections"
           options={[
-            { value: 'reports', label: 'Reports' },
+            { value: 'applicants', label: 'Applicants', badgeCount: applicantCount },
+            { value: 'reports', label: 'Reports', badgeCount: reportCount },
             { value: 'members', label: 'Members' },
           ]}
           value={section}
           onChange={(value) => navigation.setParams({ section: value })}
         />
       </View>
+      {section === 'applicants' && <ApplicantList />}
       {section === 'reports' && <ReportList />}
       {section === 'members' && <MemberList />}
     </Screen>

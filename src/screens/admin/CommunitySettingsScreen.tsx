@@ -51,7 +51,8 @@ export function CommunitySettingsScreen() {
         form={form}
         name="rules"
         label="Rules"
-        hint="One rule a line. Applicants accept them when they apply."
+        hint="One rule a line. Applicants must accept them."
+        minLines={9}
         multiline
       />
     </FormScreen>

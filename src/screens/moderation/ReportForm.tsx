@@ -56,6 +56,7 @@ export function ReportForm({ header, targetType, onSubmit }: ReportFormProps) {
             ? 'Admins see this one message, never the rest of your conversation.'
             : 'The member isn’t told who reported, even if they’re an admin.'
         }
+        minLines={3}
         multiline
       />
     </FormScreen>

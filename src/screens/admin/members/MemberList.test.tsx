@@ -53,6 +53,15 @@ it('reinstates a suspended member', async () => {
   expect(await screen.findByText('Marcus is reinstated')).toBeOnTheScreen();
 });
 
+it('approves a rejected applicant', async () => {
+  apiMock.onPost(`${MEMBER_PATH}/approve-rejected`).reply(204);
+  renderList({ status: 'rejected' });
+
+  await pressButtons(/Marcus Doyle/, 'Approve', 'Approve');
+
+  expect(await screen.findByText('Marcus is approved')).toBeOnTheScreen();
+});
+
 it('tells the last admin to appoint another before stepping down', async () => {
   apiMock.onPut(`${MEMBER_PATH}/role`).reply(409, buildErrorBody('last_admin'));
   renderList({ role: 'admin' }, 'member-2');

@@ -1,4 +1,4 @@
-import { type ManagedMember, reinstateMember, setMemberRole } from '@/api/generated';
+import { approveRejectedMember, type ManagedMember, reinstateMember, setMemberRole } from '@/api/generated';
 import { getFirstName } from '@/lib/format';
 import type { ConfirmedAction } from '@/screens/moderation/use-confirmed-action';
 
@@ -50,5 +50,17 @@ export function buildReinstatement({ id: memberId, name }: ManagedMember): Confi
     },
     sendRequest: () => reinstateMember({ path: { memberId } }),
     successMessage: `${getFirstName(name)} is reinstated`,
+  };
+}
+
+export function buildApproval({ id: memberId, name }: ManagedMember): ConfirmedAction {
+  return {
+    confirmation: {
+      title: `Approve ${name} after all?`,
+      message: 'This reverses the rejection. They get a welcome email and full access to the community.',
+      confirmLabel: 'Approve',
+    },
+    sendRequest: () => approveRejectedMember({ path: { memberId } }),
+    successMessage: `${getFirstName(name)} is approved`,
   };
 }

@@ -4,7 +4,13 @@ import { useStackNavigation } from '@/navigation/stack';
 import { useConfirmedAction } from '@/screens/moderation/use-confirmed-action';
 import { useViewer } from '@/stores/session';
 
-import { buildDemotion, buildPromotion, buildReinstatement, buildResignation } from './member-decisions';
+import {
+  buildApproval,
+  buildDemotion,
+  buildPromotion,
+  buildReinstatement,
+  buildResignation,
+} from './member-decisions';
 
 export function useMemberMenu(member: ManagedMember) {
   const { navigate } = useStackNavigation();
@@ -22,6 +28,11 @@ export function useMemberMenu(member: ManagedMember) {
       label: 'Go to applicants',
       icon: 'time-outline',
       onPress: () => navigate('Admin', { section: 'applicants' }),
+    },
+    approve: {
+      label: 'Approve',
+      icon: 'checkmark-circle-outline',
+      onPress: () => runAction(buildApproval(member)),
     },
     promote: {
       label: 'Make admin',
@@ -52,7 +63,8 @@ export function useMemberMenu(member: ManagedMember) {
   } satisfies Record<string, SheetAction>;
 
   function listActions(): SheetAction[] {
-    if (member.status === 'pending' || member.status === 'rejected') return [actions.viewApplicants];
+    if (member.status === 'pending') return [actions.viewApplicants];
+    if (member.status === 'rejected') return [actions.approve];
     if (member.status === 'suspended') return [actions.reinstate];
     if (isViewer) return [actions.viewProfile, actions.resign];
     return [actions.viewProfile, member.role === 'admin' ? actions.demote : actions.promote, actions.suspend];

@@ -1,19 +1,12 @@
-import { useEffect } from 'react';
-
-import { usePagedQuery } from '@/api';
-import {
-  listReportGroupsInfiniteOptions,
-  listReportGroupsInfiniteQueryKey,
-} from '@/api/generated/@tanstack/react-query.gen';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { SkeletonBlock, SkeletonCircle, SkeletonLine } from '@/components/Skeleton';
 import { useStackNavigation } from '@/navigation/stack';
-import { refreshQueries, subscribeToFrame } from '@/realtime';
 
 import { ReportCard } from './ReportCard';
+import { useReportGroups } from './use-report-groups';
 
 const skeleton = [0, 1].map((index) => (
   <Card key={index}>
@@ -32,20 +25,9 @@ const skeleton = [0, 1].map((index) => (
   </Card>
 ));
 
-function refreshQueue() {
-  return refreshQueries({ queryKey: listReportGroupsInfiniteQueryKey() });
-}
-
 export function ReportList() {
   const { navigate } = useStackNavigation();
-  const groups = usePagedQuery({
-    ...listReportGroupsInfiniteOptions(),
-    staleTime: 0,
-    meta: { persist: false },
-  });
-
-  // The server sends this frame for a new report and for another admin's decision.
-  useEffect(() => subscribeToFrame('badges:changed', refreshQueue), []);
+  const groups = useReportGroups();
 
   return (
     <PagedList
@@ -57,7 +39,7 @@ export function ReportList() {
           icon="shield-checkmark-outline"
           tone="success"
           title="No open reports"
-          message="When a member reports something, it appears here with a copy of what they saw."
+          message="When a member reports something, a copy of it appears here."
           secondaryAction={{ label: 'See past decisions', onPress: () => navigate('AuditLog') }}
         />
       }

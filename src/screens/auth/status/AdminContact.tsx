@@ -1,15 +1,8 @@
-import { openURL } from 'expo-linking';
-
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
-import { showToast } from '@/components/overlay';
+import { composeEmail } from '@/components/open-link';
 import { useViewer } from '@/stores/session';
-
-function composeEmail(address: string) {
-  const url = `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
-  openURL(url).catch(() => showToast(`No mail app is set up. Write to ${address}.`, 'info'));
-}
 
 export function AdminContact() {
   const { contactEmail } = useViewer().community;
