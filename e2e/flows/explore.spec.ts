@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import dayjs from 'dayjs';
 
 import type { ListingInput } from '@/api/generated';
-import { addMonths } from '@/lib/calendar-date';
 
 import { findPlace, publishListing } from '../../dev/fixtures/listings';
 import { createMember } from '../../dev/fixtures/members';
@@ -28,7 +28,7 @@ test('a search by city, dates and guests carries through to the request form', a
     { title: 'Harbour loft for four', capacity: 4 },
     { title: 'Harbour couch for one', capacity: 1 },
   ]);
-  const nextMonth = addMonths(getRelativeDate(0), 1).slice(0, 7);
+  const nextMonth = dayjs().add(1, 'month').format('YYYY-MM');
   const page = await openApp(await createMember('Elif Guest'), '/explore');
 
   await selectCity(page, 'reykjav', place.label);
