@@ -7,12 +7,12 @@ export default defineConfig({
   testDir: 'screens',
   testMatch: '*.ts',
   outputDir: '../test-results/screens',
-  // Two concurrent sign-ins of one seeded member would exceed the resend limit.
-  workers: 1,
+  fullyParallel: true,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  globalSetup: '../dev/seed',
+  globalSetup: './support/seed-sessions',
   globalTeardown: './support/contact-sheets',
   use: { ...browserOptions, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
   webServer: [

@@ -2,9 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
-import { signIn, type MemberSession } from '../../dev/fixtures/members';
+import type { MemberSession } from '../../dev/fixtures/members';
 import { screenshotDirectory } from './contact-sheets';
 import { respondWithError, routeContentRequests, trackRequests } from './network';
+import { getSeedSession } from './seed-sessions';
 import { expect, test } from './test';
 import { createVariantSwitch, selectedVariants } from './variants';
 
@@ -25,13 +26,6 @@ const requestHandlers = {
   unavailable: respondWithError(404, 'not_found'),
 };
 
-const sessions = new Map();
-
-async function getSession(handle) {
-  if (!sessions.has(handle)) sessions.set(handle, await signIn(`${handle}@example.org`));
-  return sessions.get(handle);
-}
-
 async function checkAccessibility(page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
@@ -43,7 +37,7 @@ async function checkAccessibility(page) {
 }
 
 async function captureState(openApp, feature, screen: Screen, state) {
-  const member = screen.member && (await getSession(screen.member));
+  const member = screen.member && getSeedSession(screen.member);
   const requestHandler = requestHandlers[state];
   let waitUntilIdle;
   const page = await openApp(
