@@ -31,3 +31,12 @@ func BuildMemberSummary(viewerID uuid.UUID, member db.MemberSummary) api.MemberS
 	}
 	return summary
 }
+
+// BuildPartySummary is BuildMemberSummary for the records that outlive a block: threads, requests and
+// reviews. While either member blocks the other, it gives the name only.
+func BuildPartySummary(viewerID uuid.UUID, member db.MemberSummary, hasBlock bool) api.MemberSummary {
+	if hasBlock {
+		member = db.MemberSummary{ID: member.ID, Status: member.Status, Name: member.Name}
+	}
+	return BuildMemberSummary(viewerID, member)
+}

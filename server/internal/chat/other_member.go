@@ -29,11 +29,6 @@ func (m otherMember) getReadOnlyReason() *api.ReadOnlyReason {
 	}
 }
 
-// buildSummary gives only the name in a read-only thread, whose member's profile is hidden.
 func (m otherMember) buildSummary(viewerID uuid.UUID) api.MemberSummary {
-	summary := access.BuildMemberSummary(viewerID, m.summary)
-	if m.getReadOnlyReason() != nil {
-		return api.MemberSummary{ID: summary.ID, Name: summary.Name, Deleted: summary.Deleted}
-	}
-	return summary
+	return access.BuildPartySummary(viewerID, m.summary, m.isBlockedByViewer || m.hasBlockedViewer)
 }

@@ -10,6 +10,7 @@ import (
 	"porchlight/internal/api"
 	"porchlight/internal/db"
 	"porchlight/internal/listing"
+	"porchlight/internal/review"
 )
 
 // GetListing returns everything that the listing's screen and the request form show.
@@ -23,7 +24,7 @@ func (h *Handler) GetListing(ctx context.Context, request api.GetListingRequestO
 
 	// Each condition only skips a query that would find nothing.
 	if row.ReviewCount > 0 {
-		if detail.Reviews, err = h.listNewestReviews(ctx, viewerID, row.ID); err != nil {
+		if detail.Reviews, err = review.ListNewestOfListing(ctx, h.Store.Queries, viewerID, row.ID); err != nil {
 			return nil, err
 		}
 	}
@@ -89,18 +90,4 @@ func buildOpenRequest(row db.GetListingDetailRow) *api.OpenRequest {
 		CheckIn:  *row.RequestCheckIn,
 		CheckOut: *row.RequestCheckOut,
 	}
-}
-
-func (h *Handler) listNewestReviews(ctx context.Context, viewerID, listingID uuid.UUID) ([]api.Review, error) {
-	rows, err := h.Store.ListNewestListingReviews(ctx, listingID)
-	return lo.Map(rows, func(row db.ListNewestListingReviewsRow, _ int) api.Review {
-		return api.Review{
-			ID:         row.ID,
-			Author:     access.BuildMemberSummary(viewerID, row.MemberSummary),
-			AuthorRole: api.StayRoleGuest,
-			Rating:     row.Rating,
-			Text:       row.Text,
-			CreatedAt:  row.CreatedAt,
-		}
-	}), err
 }

@@ -26,7 +26,7 @@ func (h *Handler) GetMemberProfile(ctx context.Context, request api.GetMemberPro
 	}
 	reviews := []api.Review{}
 	if row.ReviewCount > 0 {
-		if reviews, err = review.ListNewest(ctx, h.Store.Queries, viewerID, request.MemberID); err != nil {
+		if reviews, err = review.ListNewestOfMember(ctx, h.Store.Queries, viewerID, request.MemberID); err != nil {
 			return nil, err
 		}
 	}

@@ -46,7 +46,7 @@ var hostTitles = map[db.NotificationType]string{
 }
 
 func buildNotification(viewerID uuid.UUID, row db.ListNotificationsRow) api.Notification {
-	member := access.BuildMemberSummary(viewerID, row.MemberSummary)
+	member := access.BuildPartySummary(viewerID, row.MemberSummary, row.HasBlock)
 	notification := api.Notification{
 		ID:        row.ID,
 		Type:      api.NotificationType(row.Type),

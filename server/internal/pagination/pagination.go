@@ -36,9 +36,17 @@ type Page[Key any] struct {
 	RowLimit int
 }
 
+// TimePage is a page of a list ordered by TimeKey.
+type TimePage = Page[TimeKey]
+
+// NewFirstPage returns the page of at most limit rows that follows firstKey.
+func NewFirstPage[Key any](firstKey Key, limit int) Page[Key] {
+	return Page[Key]{After: firstKey, RowLimit: limit + 1}
+}
+
 // ParsePage decodes the cursor and limit parameters. Without a cursor, the page follows firstKey.
 func ParsePage[Key any](cursor *string, limit *int, firstKey Key) (Page[Key], error) {
-	page := Page[Key]{After: firstKey, RowLimit: lo.FromPtrOr(limit, defaultLimit) + 1}
+	page := NewFirstPage(firstKey, lo.FromPtrOr(limit, defaultLimit))
 	if lo.FromPtr(cursor) == "" {
 		return page, nil
 	}

@@ -11,8 +11,6 @@ import (
 	"porchlight/internal/pagination"
 )
 
-type timePage = pagination.Page[pagination.TimeKey]
-
 func (h *Handler) ListPosts(ctx context.Context, request api.ListPostsRequestObject) (api.ListPostsResponseObject, error) {
 	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, pagination.NewestFirst)
 	if err != nil {
@@ -33,7 +31,7 @@ func (h *Handler) ListPosts(ctx context.Context, request api.ListPostsRequestObj
 	return api.ListPosts200JSONResponse{Items: posts, NextCursor: nextCursor}, nil
 }
 
-func (h *Handler) listFeedRows(ctx context.Context, kind *api.PostKind, page timePage) ([]db.ListPostsRow, error) {
+func (h *Handler) listFeedRows(ctx context.Context, kind *api.PostKind, page pagination.TimePage) ([]db.ListPostsRow, error) {
 	viewerID := access.GetViewer(ctx).ID
 	if kind == nil {
 		return h.Store.ListPosts(ctx, db.ListPostsParams{

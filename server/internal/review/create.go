@@ -38,8 +38,8 @@ func (h *Handler) CreateReview(ctx context.Context, call api.CreateReviewRequest
 		if err := notification.Create(ctx, tx, received, review.SubjectID); err != nil {
 			return err
 		}
-		author, err := tx.GetVisibleMemberSummary(ctx, db.GetVisibleMemberSummaryParams{ViewerID: review.AuthorID, MemberID: review.AuthorID})
-		created = buildReview(review.AuthorID, review, author.MemberSummary, review.AuthorID == request.GuestID)
+		row, err := tx.GetOwnReview(ctx, db.GetOwnReviewParams{RequestID: request.ID, ViewerID: review.AuthorID})
+		created = buildReview(review.AuthorID, reviewRow(row))
 		return err
 	})
 	return api.CreateReview201JSONResponse(created), err

@@ -13,7 +13,8 @@ import (
 	"porchlight/internal/pagination"
 )
 
-const profileReviewCount = 3
+// previewPage selects the reviews that a listing or a profile shows inline.
+var previewPage = pagination.NewFirstPage(pagination.NewestFirst, 3)
 
 func (h *Handler) ListListingReviews(ctx context.Context, request api.ListListingReviewsRequestObject) (api.ListListingReviewsResponseObject, error) {
 	viewerID := access.GetViewer(ctx).ID
@@ -25,21 +26,9 @@ func (h *Handler) ListListingReviews(ctx context.Context, request api.ListListin
 	if err != nil {
 		return nil, err
 	}
-	rows, err := h.Store.ListListingReviews(ctx, db.ListListingReviewsParams{
-		ListingID: request.ListingID, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return nil, err
-	}
-	items, nextCursor := pagination.BuildPage(page, rows, func(row db.ListListingReviewsRow) (api.Review, pagination.TimeKey) {
-		return buildReview(viewerID, row.Review, row.MemberSummary, true), getSortKey(row.Review)
-	})
-	return api.ListListingReviews200JSONResponse{
-		SubjectName: subject.Title,
-		Rating:      listing.BuildRating(subject.RatingSum, subject.ReviewCount),
-		Items:       items,
-		NextCursor:  nextCursor,
-	}, nil
+	reviews, err := getListingPage(ctx, h.Store.Queries, viewerID, request.ListingID, page)
+	reviews.SubjectName, reviews.Rating = subject.Title, listing.BuildRating(subject.RatingSum, subject.ReviewCount)
+	return api.ListListingReviews200JSONResponse(reviews), err
 }
 
 func (h *Handler) ListMemberReviews(ctx context.Context, request api.ListMemberReviewsRequestObject) (api.ListMemberReviewsResponseObject, error) {
@@ -52,34 +41,33 @@ func (h *Handler) ListMemberReviews(ctx context.Context, request api.ListMemberR
 	if err != nil {
 		return nil, err
 	}
-	rows, err := h.Store.ListMemberReviews(ctx, db.ListMemberReviewsParams{
-		SubjectID: request.MemberID, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return nil, err
-	}
-	items, nextCursor := pagination.BuildPage(page, rows, func(row db.ListMemberReviewsRow) (api.Review, pagination.TimeKey) {
-		return buildReview(viewerID, row.Review, row.MemberSummary, row.IsByGuest), getSortKey(row.Review)
-	})
-	return api.ListMemberReviews200JSONResponse{
-		SubjectName: subject.MemberSummary.Name,
-		Rating:      listing.BuildRating(subject.RatingSum, subject.ReviewCount),
-		Items:       items,
-		NextCursor:  nextCursor,
-	}, nil
+	reviews, err := getMemberPage(ctx, h.Store.Queries, viewerID, request.MemberID, page)
+	reviews.SubjectName, reviews.Rating = subject.MemberSummary.Name, listing.BuildRating(subject.RatingSum, subject.ReviewCount)
+	return api.ListMemberReviews200JSONResponse(reviews), err
 }
 
-// ListNewest returns the reviews that a member's profile shows. The caller checks that the viewer
-// may see the member.
-func ListNewest(ctx context.Context, queries *db.Queries, viewerID, subjectID uuid.UUID) ([]api.Review, error) {
+// ListNewestOfListing returns the reviews that a listing shows. The caller checks that the viewer may see it.
+func ListNewestOfListing(ctx context.Context, queries *db.Queries, viewerID, listingID uuid.UUID) ([]api.Review, error) {
+	reviews, err := getListingPage(ctx, queries, viewerID, listingID, previewPage)
+	return reviews.Items, err
+}
+
+// ListNewestOfMember returns the reviews that a profile shows. The caller checks that the viewer may see it.
+func ListNewestOfMember(ctx context.Context, queries *db.Queries, viewerID, subjectID uuid.UUID) ([]api.Review, error) {
+	reviews, err := getMemberPage(ctx, queries, viewerID, subjectID, previewPage)
+	return reviews.Items, err
+}
+
+func getListingPage(ctx context.Context, queries *db.Queries, viewerID, listingID uuid.UUID, page pagination.TimePage) (api.ReviewPage, error) {
+	rows, err := queries.ListListingReviews(ctx, db.ListListingReviewsParams{
+		ViewerID: viewerID, ListingID: listingID, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
+	})
+	return buildReviewPage(viewerID, page, lo.Map(rows, func(row db.ListListingReviewsRow, _ int) reviewRow { return reviewRow(row) })), err
+}
+
+func getMemberPage(ctx context.Context, queries *db.Queries, viewerID, subjectID uuid.UUID, page pagination.TimePage) (api.ReviewPage, error) {
 	rows, err := queries.ListMemberReviews(ctx, db.ListMemberReviewsParams{
-		SubjectID: subjectID, AfterTime: pagination.NewestFirst.Time, RowLimit: profileReviewCount,
+		ViewerID: viewerID, SubjectID: subjectID, AfterTime: page.After.Time, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
-	return lo.Map(rows, func(row db.ListMemberReviewsRow, _ int) api.Review {
-		return buildReview(viewerID, row.Review, row.MemberSummary, row.IsByGuest)
-	}), err
-}
-
-func getSortKey(review db.Review) pagination.TimeKey {
-	return pagination.TimeKey{Time: review.CreatedAt, ID: review.ID}
+	return buildReviewPage(viewerID, page, rows), err
 }

@@ -86,7 +86,7 @@ func newFeatures(options Options) (*features, error) {
 		placeHandler:        &place.Handler{},
 		postHandler:         &post.Handler{Store: database},
 		reviewHandler:       &review.Handler{Store: database},
-		stayHandler:         &stay.Handler{Store: database},
+		stayHandler:         &stay.Handler{Store: database, FindOwnReview: review.FindOwnReview},
 		travelHandler:       &travel.Handler{Store: database},
 	}, nil
 }

@@ -41,27 +41,9 @@ func (h *Handler) getDetail(ctx context.Context, requestID uuid.UUID) (api.StayR
 	case row.StayRequest.Status == db.RequestStatusAccepted && row.StayRequest.ListingID != nil:
 		detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, *row.StayRequest.ListingID)
 	case row.HasReviewed:
-		detail.OwnReview, err = h.getOwnReview(ctx, requestID, detail.Role)
+		detail.OwnReview, err = h.FindOwnReview(ctx, h.Store.Queries, viewerID, requestID)
 	}
 	return detail, err
-}
-
-// getOwnReview returns nil if an admin has removed the review.
-func (h *Handler) getOwnReview(ctx context.Context, requestID uuid.UUID, role api.StayRole) (*api.Review, error) {
-	viewerID := access.GetViewer(ctx).ID
-	rows, err := h.Store.ListOwnStayReviews(ctx, db.ListOwnStayReviewsParams{RequestID: requestID, ViewerID: viewerID})
-	if len(rows) == 0 {
-		return nil, err
-	}
-	review := rows[0].Review
-	return &api.Review{
-		ID:         review.ID,
-		Author:     access.BuildMemberSummary(viewerID, rows[0].MemberSummary),
-		AuthorRole: role,
-		Rating:     review.Rating,
-		Text:       review.Text,
-		CreatedAt:  review.CreatedAt,
-	}, nil
 }
 
 func buildDetail(row db.ListStaySummariesRow, events []db.StayEvent, viewerID uuid.UUID, now time.Time) api.StayRequest {

@@ -43,7 +43,7 @@ func buildSummary(row db.ListStaySummariesRow, viewerID uuid.UUID, now time.Time
 		ID:          request.ID,
 		Status:      api.RequestStatus(status),
 		Role:        getRole(request, viewerID),
-		OtherMember: access.BuildMemberSummary(viewerID, row.MemberSummary),
+		OtherMember: access.BuildPartySummary(viewerID, row.MemberSummary, row.HasBlock),
 		City:        request.City,
 		CheckIn:     request.CheckIn,
 		CheckOut:    request.CheckOut,

@@ -80,11 +80,3 @@ LEFT JOIN stay_requests AS open_request
 WHERE listing.id = @listing_id::uuid AND listing.status IN ('published', 'paused')
 ORDER BY open_request.check_in
 LIMIT 1;
-
--- name: ListNewestListingReviews :many
-SELECT reviews.id, reviews.rating, reviews.text, reviews.created_at, sqlc.embed(member_summaries)
-FROM reviews
-JOIN member_summaries ON member_summaries.id = reviews.author_id
-WHERE reviews.listing_id = @listing_id::uuid AND reviews.removed_at IS NULL
-ORDER BY reviews.created_at DESC, reviews.id DESC
-LIMIT 3;

@@ -13,6 +13,7 @@ SELECT (status = 'accepted')::boolean FROM stay_requests WHERE id = @id;
 -- The member is the other party of a request, or else the actor, or else the recipient.
 SELECT visible.id, visible.type, visible.actor_id, visible.request_id, visible.post_id,
     visible.created_at, visible.read_at, sqlc.embed(member_summaries),
+    (member_summaries.id IN (SELECT * FROM blocked_member_ids(@viewer_id)))::boolean AS has_block,
     request.host_id, request.city, request.check_in, request.check_out,
     coalesce((SELECT title FROM posts WHERE posts.id = visible.post_id), '')::text AS post_title
 FROM visible_notifications(@viewer_id) AS visible

@@ -6,7 +6,8 @@ ON CONFLICT (request_id, author_id) DO NOTHING
 RETURNING *;
 
 -- name: ListMemberReviews :many
-SELECT sqlc.embed(reviews), sqlc.embed(member_summaries), (stay_requests.guest_id = reviews.author_id)::boolean AS is_by_guest
+SELECT sqlc.embed(reviews), sqlc.embed(member_summaries), (stay_requests.guest_id = reviews.author_id)::boolean AS is_by_guest,
+    (member_summaries.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS has_block
 FROM reviews
 JOIN member_summaries ON member_summaries.id = reviews.author_id
 JOIN stay_requests ON stay_requests.id = reviews.request_id
@@ -16,7 +17,8 @@ ORDER BY reviews.created_at DESC, reviews.id DESC
 LIMIT @row_limit::integer;
 
 -- name: ListListingReviews :many
-SELECT sqlc.embed(reviews), sqlc.embed(member_summaries)
+SELECT sqlc.embed(reviews), sqlc.embed(member_summaries), true AS is_by_guest,
+    (member_summaries.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS has_block
 FROM reviews
 JOIN member_summaries ON member_summaries.id = reviews.author_id
 WHERE reviews.listing_id = @listing_id::uuid AND reviews.removed_at IS NULL
@@ -31,3 +33,11 @@ WHERE listing.id = @listing_id::uuid;
 
 -- name: MarkReviewRemoved :one
 UPDATE reviews SET removed_at = coalesce(removed_at, @now::timestamptz) WHERE id = @id RETURNING listing_id;
+
+-- name: GetOwnReview :one
+SELECT sqlc.embed(reviews), sqlc.embed(member_summaries), (stay_requests.guest_id = reviews.author_id)::boolean AS is_by_guest,
+    false AS has_block
+FROM reviews
+JOIN member_summaries ON member_summaries.id = reviews.author_id
+JOIN stay_requests ON stay_requests.id = reviews.request_id
+WHERE reviews.request_id = @request_id AND reviews.author_id = @viewer_id AND reviews.removed_at IS NULL;

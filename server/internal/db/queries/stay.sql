@@ -2,6 +2,7 @@
 -- Orders a member's requests by section: 0 awaits their answer, 1 is open, 2 is closed. Open requests
 -- come soonest first and closed ones latest first.
 SELECT sqlc.embed(stay_requests), sqlc.embed(member_summaries),
+    (member_summaries.id IN (SELECT * FROM blocked_member_ids(@viewer_id)))::boolean AS has_block,
     (listing.id IS NOT NULL)::boolean AS is_listing_visible,
     coalesce(listing.title, '')::text AS listing_title,
     coalesce(listing.photo_keys[1], '')::text AS listing_photo_key,
@@ -86,12 +87,6 @@ RETURNING *;
 
 -- name: ListStayEvents :many
 SELECT * FROM stay_events WHERE request_id = @request_id ORDER BY id;
-
--- name: ListOwnStayReviews :many
-SELECT sqlc.embed(reviews), sqlc.embed(member_summaries)
-FROM reviews
-JOIN member_summaries ON member_summaries.id = author_id
-WHERE request_id = @request_id AND author_id = @viewer_id AND removed_at IS NULL;
 
 -- name: GetProposableNights :one
 -- Adds to the requestable nights those from the request's check-in, for which notice was already given.
