@@ -57,7 +57,7 @@ func buildDetail(viewerID uuid.UUID, row db.GetListingDetailRow) api.ListingDeta
 		Rating:            listing.BuildRating(row.RatingSum, row.ReviewCount),
 		Reviews:           []api.Review{},
 		AvailableNights:   availableNights,
-		NextAvailable:     findNextAvailable(availableNights),
+		NextAvailable:     listing.FindNextAvailable(availableNights, nil),
 		EarliestCheckIn:   row.EarliestCheckIn,
 		MaxNights:         row.MaxNights,
 		UnavailableReason: findUnavailableReason(viewerID, row),

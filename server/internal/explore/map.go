@@ -33,7 +33,7 @@ func (h *Handler) ListMapMarkers(ctx context.Context, request api.ListMapMarkers
 	singleListingIDs := lo.FilterMap(clusters, func(cluster cluster, _ int) (uuid.UUID, bool) {
 		return cluster.FirstListingID, cluster.ListingCount == 1
 	})
-	summaries, err := ListSummaries(ctx, h.Store.Queries, access.GetViewer(ctx).ID, singleListingIDs, h.Store.Now())
+	summaries, err := ListSummaries(ctx, h.Store.Queries, access.GetViewer(ctx).ID, singleListingIDs, filter.CheckIn, h.Store.Now())
 	if err != nil {
 		return nil, err
 	}

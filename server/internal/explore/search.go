@@ -43,7 +43,7 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 		return nil, err
 	}
 	listingIDs, nextCursor := pagination.BuildPage(page, rows, func(row match) (uuid.UUID, match) { return row.ID, row })
-	items, err := ListSummaries(ctx, h.Store.Queries, viewerID, listingIDs, now)
+	items, err := ListSummaries(ctx, h.Store.Queries, viewerID, listingIDs, filter.CheckIn, now)
 	if err != nil {
 		return nil, err
 	}
@@ -70,7 +70,7 @@ func ListAvailableListings(
 		return nil, err
 	}
 	listingIDs := lo.Map(rows, func(row match, _ int) uuid.UUID { return row.ID })
-	return ListSummaries(ctx, queries, viewerID, listingIDs, now)
+	return ListSummaries(ctx, queries, viewerID, listingIDs, filter.CheckIn, now)
 }
 
 func parseListFilter(params api.ListListingsParams) (Filter, error) {

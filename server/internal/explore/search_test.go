@@ -63,6 +63,19 @@ func TestNextAvailableStartsAfterTheNoticeAndEndsBeforeAStay(t *testing.T) {
 	assert.Equal(t, &api.NightRange{Start: "2027-03-02", End: "2027-03-09"}, guest.SearchListings("").Items[0].NextAvailable)
 }
 
+func TestNextAvailableContainsTheSearchedDates(t *testing.T) {
+	t.Parallel()
+	host := servertest.Start(t).CreateMember("Inês")
+	host.PublishListing(servertest.WithAvailability(
+		servertest.NewOpenRange("2027-04-01", "2027-04-10"), servertest.NewOpenRange("2027-06-01", "2027-06-20"),
+	))
+	const dates = "checkIn=2027-06-20&checkOut=2027-06-21"
+	expected := &api.NightRange{Start: "2027-06-01", End: "2027-06-20"}
+
+	assert.Equal(t, expected, host.SearchListings(dates).Items[0].NextAvailable)
+	assert.Equal(t, expected, host.ListMapMarkers(servertest.WorldBounds + "&" + dates)[0].Listing.NextAvailable)
+}
+
 func TestFiltersApplyToTheListAndTheMap(t *testing.T) {
 	t.Parallel()
 	app := servertest.Start(t)

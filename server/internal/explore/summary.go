@@ -9,13 +9,15 @@ import (
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
+	"porchlight/internal/calendar"
 	"porchlight/internal/db"
 	"porchlight/internal/listing"
 )
 
 // ListSummaries returns those of listingIDs that are published and that the viewer may see, in order.
+// checkIn is the first night that the viewer searches for, if any.
 func ListSummaries(
-	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, listingIDs []uuid.UUID, now time.Time,
+	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, listingIDs []uuid.UUID, checkIn *calendar.Date, now time.Time,
 ) ([]api.ListingSummary, error) {
 	if len(listingIDs) == 0 {
 		return []api.ListingSummary{}, nil
@@ -34,14 +36,7 @@ func ListSummaries(
 			ApproxLng:     row.ApproxLng,
 			Host:          access.BuildMemberSummary(viewerID, row.MemberSummary),
 			Rating:        listing.BuildRating(row.RatingSum, row.ReviewCount),
-			NextAvailable: findNextAvailable(listing.BuildNightRanges(row.RequestableNights)),
+			NextAvailable: listing.FindNextAvailable(listing.BuildNightRanges(row.RequestableNights), checkIn),
 		}
 	}), err
-}
-
-func findNextAvailable(availableNights []api.NightRange) *api.NightRange {
-	if len(availableNights) == 0 {
-		return nil
-	}
-	return &availableNights[0]
 }

@@ -45,6 +45,14 @@ func BuildNightRanges(nights pgtype.Multirange[pgtype.Range[pgtype.Date]]) []api
 	})
 }
 
+// FindNextAvailable returns the first range that has a night on or after checkIn. Without checkIn or
+// such a range it returns the first range, and without any it returns nil.
+func FindNextAvailable(ranges []api.NightRange, checkIn *calendar.Date) *api.NightRange {
+	return lo.EmptyableToPtr(lo.FindOrElse(ranges, lo.FirstOrEmpty(ranges), func(nights api.NightRange) bool {
+		return checkIn != nil && nights.End >= *checkIn
+	}))
+}
+
 func replaceAvailability(ctx context.Context, tx *store.Tx, listingID uuid.UUID, ranges []api.AvailabilityRange) error {
 	for index, nights := range ranges {
 		if nights.End < nights.Start {

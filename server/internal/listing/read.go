@@ -52,7 +52,7 @@ func buildOwnSummary(row db.ListOwnListingsRow) api.OwnListingSummary {
 		Capacity:            row.Capacity,
 		City:                lo.EmptyableToPtr(row.City),
 		Rating:              BuildRating(row.RatingSum, row.ReviewCount),
-		NextAvailable:       lo.EmptyableToPtr(lo.FirstOrEmpty(BuildNightRanges(row.RequestableNights))),
+		NextAvailable:       FindNextAvailable(BuildNightRanges(row.RequestableNights), nil),
 		PendingRequestCount: row.PendingRequestCount,
 	}
 }

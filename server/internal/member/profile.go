@@ -20,7 +20,7 @@ func (h *Handler) GetMemberProfile(ctx context.Context, request api.GetMemberPro
 	if err != nil {
 		return nil, err
 	}
-	listings, err := explore.ListSummaries(ctx, h.Store.Queries, viewerID, row.ListingIds, h.Store.Now())
+	listings, err := explore.ListSummaries(ctx, h.Store.Queries, viewerID, row.ListingIds, nil, h.Store.Now())
 	if err != nil {
 		return nil, err
 	}

@@ -31,7 +31,7 @@ func (h *Handler) GetOfferState(ctx context.Context, request api.GetOfferStateRe
 	if err != nil {
 		return nil, err
 	}
-	listings, err := explore.ListSummaries(ctx, h.Store.Queries, hostID, listingIDs, now)
+	listings, err := explore.ListSummaries(ctx, h.Store.Queries, hostID, listingIDs, plan.TravelFrom, now)
 	if err != nil {
 		return nil, err
 	}
@@ -96,7 +96,7 @@ func (h *Handler) listOffers(ctx context.Context, plan db.Post) ([]api.HostOffer
 	if err != nil {
 		return nil, err
 	}
-	listings, err := explore.ListSummaries(ctx, h.Store.Queries, plan.AuthorID, listingIDs, now)
+	listings, err := explore.ListSummaries(ctx, h.Store.Queries, plan.AuthorID, listingIDs, plan.TravelFrom, now)
 	listingByID := lo.KeyBy(listings, func(listing api.ListingSummary) uuid.UUID { return listing.ID })
 
 	return lo.FilterMap(rows, func(row db.ListOffersRow, _ int) (api.HostOffer, bool) {
