@@ -29,7 +29,7 @@ func (h *Handler) GetListing(ctx context.Context, request api.GetListingRequestO
 		}
 	}
 	if detail.Host.ID == viewerID || detail.OpenRequest != nil {
-		if detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, row.ID); err != nil {
+		if detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, row.ID, h.Store.Now()); err != nil {
 			return nil, err
 		}
 	}

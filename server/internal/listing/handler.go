@@ -19,6 +19,8 @@ type Handler struct {
 	Store *store.Store
 	// ListOpenRequests returns a listing's pending requests and the stays that have not ended.
 	ListOpenRequests func(ctx context.Context, queries *db.Queries, listing db.Listing, now time.Time) ([]api.StayRequestSummary, error)
+	// UpdateRequests applies an edit of a listing to its open requests.
+	UpdateRequests func(ctx context.Context, tx *store.Tx, previous, updated db.Listing) error
 	// CancelRequests cancels a listing's pending requests and upcoming stays.
 	CancelRequests func(ctx context.Context, tx *store.Tx, listing db.Listing) error
 }

@@ -37,7 +37,7 @@ func TestOnlyHostAndAcceptedGuestGetExactLocation(t *testing.T) {
 		"admin":                    {app.CreateAdmin("Amara Okafor"), false},
 	} {
 		t.Run(name, func(t *testing.T) {
-			location, err := listing.GetExactLocation(t.Context(), app.Store.Queries, testCase.viewer.ID, listingID)
+			location, err := listing.GetExactLocation(t.Context(), app.Store.Queries, testCase.viewer.ID, listingID, app.Clock.Now())
 
 			require.NoError(t, err)
 			assert.Equal(t, testCase.isExpected, location != nil)

@@ -10,8 +10,6 @@ import (
 	"porchlight/internal/api"
 	"porchlight/internal/db"
 	"porchlight/internal/media"
-	"porchlight/internal/notification"
-	"porchlight/internal/realtime"
 	"porchlight/internal/store"
 )
 
@@ -31,7 +29,7 @@ func (h *Handler) CreateListing(ctx context.Context, request api.CreateListingRe
 		if err != nil {
 			return err
 		}
-		saved, err = saveListing(ctx, tx, current, *request.Body)
+		saved, err = h.saveListing(ctx, tx, current, *request.Body)
 		return err
 	})
 	return api.CreateListing201JSONResponse(saved), err
@@ -40,14 +38,14 @@ func (h *Handler) CreateListing(ctx context.Context, request api.CreateListingRe
 func (h *Handler) UpdateListing(ctx context.Context, request api.UpdateListingRequestObject) (api.UpdateListingResponseObject, error) {
 	var saved api.OwnListing
 	err := h.changeOwnListing(ctx, request.ListingID, func(tx *store.Tx, current db.Listing) (err error) {
-		saved, err = saveListing(ctx, tx, current, *request.Body)
+		saved, err = h.saveListing(ctx, tx, current, *request.Body)
 		return err
 	})
 	return api.UpdateListing200JSONResponse(saved), err
 }
 
 // saveListing replaces the fields, photos and availability of a locked listing.
-func saveListing(ctx context.Context, tx *store.Tx, current db.Listing, input api.ListingInput) (api.OwnListing, error) {
+func (h *Handler) saveListing(ctx context.Context, tx *store.Tx, current db.Listing, input api.ListingInput) (api.OwnListing, error) {
 	updated, err := updateFields(ctx, tx, current, input)
 	if err != nil {
 		return api.OwnListing{}, err
@@ -58,10 +56,8 @@ func saveListing(ctx context.Context, tx *store.Tx, current db.Listing, input ap
 	if err := replaceAvailability(ctx, tx, updated.ID, lo.FromPtrOr(input.Availability, []api.AvailabilityRange{})); err != nil {
 		return api.OwnListing{}, err
 	}
-	if !hasSameAddress(current, updated) {
-		if err := notifyAddressChange(ctx, tx, updated); err != nil {
-			return api.OwnListing{}, err
-		}
+	if err := h.UpdateRequests(ctx, tx, current, updated); err != nil {
+		return api.OwnListing{}, err
 	}
 	return buildOwnListing(ctx, tx.Queries, updated)
 }
@@ -93,27 +89,4 @@ func updateFields(ctx context.Context, tx *store.Tx, current db.Listing, input a
 		return updated, err
 	}
 	return updated, validateCompleteness(updated)
-}
-
-func hasSameAddress(a, b db.Listing) bool {
-	return a.Address == b.Address && lo.FromPtr(a.Lat) == lo.FromPtr(b.Lat) && lo.FromPtr(a.Lng) == lo.FromPtr(b.Lng)
-}
-
-func notifyAddressChange(ctx context.Context, tx *store.Tx, listing db.Listing) error {
-	requests, err := tx.ListAcceptedListingRequests(ctx, listing.ID)
-	if err != nil {
-		return err
-	}
-	for _, request := range requests {
-		changed := notification.Notification{
-			Type: db.NotificationTypeStayAddressChanged, ActorID: &listing.HostID, RequestID: &request.ID,
-		}
-		if err := notification.Create(ctx, tx, changed, request.GuestID); err != nil {
-			return err
-		}
-		if err := realtime.PublishRequestUpdate(ctx, tx, request.ID, request.GuestID, listing.HostID); err != nil {
-			return err
-		}
-	}
-	return nil
 }

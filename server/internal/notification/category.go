@@ -1,6 +1,8 @@
 package notification
 
-import "porchlight/internal/db"
+import (
+	"porchlight/internal/db"
+)
 
 // category is the preference that governs a delivery.
 type category int
@@ -33,6 +35,9 @@ func (c category) isEmailedWhenUnread() bool {
 }
 
 func (c category) isEnabled(recipient db.GetNotificationRecipientRow) bool {
+	if recipient.Status != db.MemberStatusApproved {
+		return false
+	}
 	switch c {
 	case categoryRequests:
 		return recipient.Requests

@@ -20,7 +20,7 @@ const (
 type emailNotificationArgs struct {
 	MemberID       uuid.UUID `json:"memberId"`
 	NotificationID uuid.UUID `json:"notificationId"`
-	// IsUrgent sends the email even if the notification is read or its category is off.
+	// IsUrgent sends the email even if the notification is read, its category is off or the member is suspended.
 	IsUrgent bool `json:"isUrgent"`
 }
 

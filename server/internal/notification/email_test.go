@@ -119,6 +119,17 @@ func TestCancelledStayIsEmailedAtOnceDespitePreferences(t *testing.T) {
 	assert.Equal(t, []string{"Your stay with Inês Carvalho was cancelled"}, listSubjects(app, guest))
 }
 
+func TestSuspendedGuestIsEmailedOnlyThatTheirStayIsCancelled(t *testing.T) {
+	t.Parallel()
+	app, host, guest := startWithHostAndGuest(t)
+	app.CreateAcceptedStay(host, guest, host.PublishListing().ID, "2027-04-10", "2027-04-12")
+
+	app.CreateAdmin("Amara Okafor").SuspendMember(guest)
+	runJobsAfter(app, 15*time.Minute)
+
+	assert.Equal(t, []string{"Your stay with Inês Carvalho was cancelled"}, listSubjects(app, guest))
+}
+
 func TestAdminIsEmailedAboutAnUnreadApplication(t *testing.T) {
 	t.Parallel()
 	app := servertest.Start(t)

@@ -14,7 +14,8 @@ import (
 // newListingHandler passes in the functions of stay, which imports listing.
 func newListingHandler(database *store.Store) *listing.Handler {
 	return &listing.Handler{
-		Store: database,
+		Store:          database,
+		UpdateRequests: stay.ApplyListingEdit,
 		ListOpenRequests: func(ctx context.Context, queries *db.Queries, row db.Listing, now time.Time) ([]api.StayRequestSummary, error) {
 			selector := stay.Selector{MemberID: row.HostID, ListingID: &row.ID, IncludeInProgress: true}
 			return stay.PreviewCancellations(ctx, queries, selector, now)

@@ -61,6 +61,8 @@ func saveRequest(ctx context.Context, tx *store.Tx, request db.StayRequest) erro
 		Status:              request.Status,
 		CheckIn:             request.CheckIn,
 		CheckOut:            request.CheckOut,
+		City:                request.City,
+		TimeZone:            request.TimeZone,
 		DecidedAt:           request.DecidedAt,
 		ExpiresAt:           request.ExpiresAt,
 		ProposerID:          request.ProposerID,

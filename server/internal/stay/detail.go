@@ -39,7 +39,7 @@ func (h *Handler) getDetail(ctx context.Context, requestID uuid.UUID) (api.StayR
 	detail := buildDetail(row, events, viewerID, now)
 	switch {
 	case row.StayRequest.Status == db.RequestStatusAccepted && row.StayRequest.ListingID != nil:
-		detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, *row.StayRequest.ListingID)
+		detail.ExactLocation, err = listing.GetExactLocation(ctx, h.Store.Queries, viewerID, *row.StayRequest.ListingID, now)
 	case row.HasReviewed:
 		detail.OwnReview, err = h.FindOwnReview(ctx, h.Store.Queries, viewerID, requestID)
 	}

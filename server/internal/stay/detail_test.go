@@ -61,6 +61,17 @@ func TestGuestGetsNoExactLocationInAnyOtherStatus(t *testing.T) {
 	}
 }
 
+func TestExactLocationEndsWithTheCheckOutDayBeforeTheJobRuns(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	requestID := f.createStay("2027-04-10", "2027-04-12")
+
+	f.SetTime("2027-04-12T23:59:00+01:00")
+	require.NotNil(t, f.guest.GetStayRequest(requestID).ExactLocation)
+	f.SetTime("2027-04-13T00:00:00+01:00")
+	require.Nil(t, f.guest.GetStayRequest(requestID).ExactLocation)
+}
+
 func TestListHasNoExactLocation(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

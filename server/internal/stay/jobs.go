@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"porchlight/internal/db"
 	"porchlight/internal/jobs"
@@ -61,11 +62,12 @@ func advanceRequest(ctx context.Context, tx *store.Tx, candidate db.StayRequest)
 
 func getDueStep(request db.StayRequest, now time.Time) step {
 	isPending, isAccepted := request.Status == db.RequestStatusPending, request.Status == db.RequestStatusAccepted
+	isAnsweredByProposal := lo.FromPtr(request.ProposerID) == request.HostID
 	today := getToday(request, now)
 	switch {
 	case isPending && getStatus(request, now) == db.RequestStatusExpired:
 		return expireRequest
-	case isPending && !request.AnswerReminderSent && now.Sub(request.CreatedAt) >= answerReminderDelay:
+	case isPending && !isAnsweredByProposal && !request.AnswerReminderSent && now.Sub(request.CreatedAt) >= answerReminderDelay:
 		return sendAnswerReminder
 	case isAccepted && today > request.CheckOut:
 		return completeStay

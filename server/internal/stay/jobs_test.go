@@ -124,3 +124,14 @@ func TestHostIsNotRemindedBefore48Hours(t *testing.T) {
 
 	require.Zero(t, f.CountNotifications(f.host, db.NotificationTypeRequestReminder))
 }
+
+func TestHostWhoProposedOtherDatesIsNotReminded(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	requestID := f.createRequest("2027-04-10", "2027-04-12")
+	f.host.Post(buildPath(requestID, "/proposal"), api.StayDates{CheckIn: "2027-04-17", CheckOut: "2027-04-19"}).RequireSuccess()
+
+	f.runJobsAt("2027-03-03T12:00:00Z")
+
+	require.Zero(t, f.CountNotifications(f.host, db.NotificationTypeRequestReminder))
+}

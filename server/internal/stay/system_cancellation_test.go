@@ -62,7 +62,7 @@ func TestSystemCancellationNamesNoActor(t *testing.T) {
 	require.Nil(t, event.Actor)
 }
 
-func TestSystemCancellationNotifiesEveryPartyExceptTheViewer(t *testing.T) {
+func TestCancellingOwnRequestsNotifiesOnlyTheOtherParty(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.createStay("2027-04-10", "2027-04-12")
@@ -71,4 +71,15 @@ func TestSystemCancellationNotifiesEveryPartyExceptTheViewer(t *testing.T) {
 
 	require.Equal(t, 1, f.CountNotifications(f.guest, db.NotificationTypeStayCancelled))
 	require.Zero(t, f.CountNotifications(f.host, db.NotificationTypeStayCancelled))
+}
+
+func TestAdminWhoSuspendsTheirOwnHostIsNotified(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	admin := f.CreateAdmin("Amara Okafor")
+	f.CreateAcceptedStay(f.host, admin, f.listingID, "2027-04-10", "2027-04-12")
+
+	admin.SuspendMember(f.host)
+
+	require.Equal(t, 1, f.CountNotifications(admin, db.NotificationTypeStayCancelled))
 }

@@ -2,13 +2,15 @@
 SELECT * FROM listings WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: GetExactLocation :one
+-- A guest's access ends with the check-out day, even before the job completes the stay.
 SELECT address, lat::float8, lng::float8, arrival_instructions, check_in_time
 FROM listings
 WHERE listings.id = @listing_id
   AND lat IS NOT NULL
   AND (listings.host_id = @viewer_id OR EXISTS (
     SELECT FROM stay_requests
-    WHERE listing_id = listings.id AND guest_id = @viewer_id AND stay_requests.status = 'accepted'));
+    WHERE listing_id = listings.id AND guest_id = @viewer_id AND stay_requests.status = 'accepted'
+      AND check_out >= timezone(stay_requests.time_zone, @now::timestamptz)::date));
 
 -- name: RefreshListingRating :exec
 UPDATE listings
@@ -65,6 +67,3 @@ FROM listings
 WHERE listings.host_id = @host_id AND (listings.created_at, listings.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY listings.created_at DESC, listings.id DESC
 LIMIT @row_limit::integer;
-
--- name: ListAcceptedListingRequests :many
-SELECT id, guest_id FROM stay_requests WHERE listing_id = @listing_id::uuid AND status = 'accepted';

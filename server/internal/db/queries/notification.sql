@@ -37,12 +37,12 @@ SELECT count(*)::integer FROM visible_notifications(@viewer_id) WHERE read_at IS
 SELECT count(*)::integer FROM members WHERE status = 'pending' AND applied_at IS NOT NULL;
 
 -- name: GetNotificationRecipient :one
-SELECT members.email,
+SELECT members.email, members.status,
     coalesce(requests, true)::boolean AS requests, coalesce(messages, true)::boolean AS messages,
     coalesce(community, true)::boolean AS community, coalesce(reviews, true)::boolean AS reviews
 FROM members
 LEFT JOIN notification_preferences ON member_id = members.id
-WHERE members.id = @member_id AND members.status = 'approved';
+WHERE members.id = @member_id AND members.status <> 'deleted';
 
 -- name: SaveNotificationPreferences :exec
 INSERT INTO notification_preferences (member_id, requests, messages, community, reviews)

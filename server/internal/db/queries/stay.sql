@@ -53,6 +53,7 @@ SELECT * FROM stay_requests WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY 
 UPDATE stay_requests
 SET status = @status, check_in = @check_in, check_out = @check_out, decided_at = @decided_at, expires_at = @expires_at,
     proposer_id = @proposer_id, proposed_check_in = @proposed_check_in, proposed_check_out = @proposed_check_out,
+    city = @city, time_zone = @time_zone,
     answer_reminder_sent = @answer_reminder_sent, arrival_reminder_sent = @arrival_reminder_sent
 WHERE id = @id;
 
