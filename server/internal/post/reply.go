@@ -7,6 +7,7 @@ import (
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
+	"porchlight/internal/apperror"
 	"porchlight/internal/db"
 	"porchlight/internal/notification"
 	"porchlight/internal/pagination"
@@ -52,8 +53,11 @@ func (h *Handler) CreateReply(ctx context.Context, request api.CreateReplyReques
 		if err != nil {
 			return err
 		}
-		reply, err = getOwnReply(ctx, tx, request.Body.ClientID)
-		if err != nil || insertedRowCount == 0 {
+		if insertedRowCount == 0 {
+			reply, err = saveRetriedReply(ctx, tx, post.ID, *request.Body)
+			return err
+		}
+		if reply, err = getOwnReply(ctx, tx, request.Body.ClientID); err != nil {
 			return err
 		}
 		return notifyParticipants(ctx, tx, post.ID, reply)
@@ -83,6 +87,20 @@ func (h *Handler) UpdateReply(ctx context.Context, request api.UpdateReplyReques
 func (h *Handler) DeleteReply(ctx context.Context, request api.DeleteReplyRequestObject) (api.DeleteReplyResponseObject, error) {
 	_, err := h.Store.DeleteOwnReply(ctx, db.DeleteOwnReplyParams{ID: request.ReplyID, AuthorID: access.GetViewer(ctx).ID})
 	return api.DeleteReply204Response{}, err
+}
+
+// saveRetriedReply keeps an edit of the text that was made after a lost response.
+func saveRetriedReply(ctx context.Context, tx *store.Tx, postID uuid.UUID, input api.NewReplyInput) (api.Reply, error) {
+	updatedRowCount, err := tx.UpdateRetriedReply(ctx, db.UpdateRetriedReplyParams{
+		PostID: postID, AuthorID: access.GetViewer(ctx).ID, ClientID: input.ClientID, Text: input.Text, Now: tx.Now,
+	})
+	if err != nil {
+		return api.Reply{}, err
+	}
+	if updatedRowCount == 0 {
+		return api.Reply{}, apperror.NewInvalidField("clientId", "was already used on another post")
+	}
+	return getOwnReply(ctx, tx, input.ClientID)
 }
 
 func getOwnReply(ctx context.Context, tx *store.Tx, clientID string) (api.Reply, error) {

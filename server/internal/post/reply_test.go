@@ -79,6 +79,30 @@ func TestRetriedReplyIsStoredAndNotifiedOnce(t *testing.T) {
 	assert.Equal(t, 1, d.app.CountNotifications(d.replier, db.NotificationTypePostReply))
 }
 
+func TestRetriedReplyKeepsEditsMadeAfterALostResponse(t *testing.T) {
+	t.Parallel()
+	d := startDiscussion(t)
+	path := servertest.BuildPostPath(d.post.ID) + "/replies"
+	first := servertest.Decode[api.Reply](d.author.Post(path, api.NewReplyInput{ClientID: "retried", Text: "At six."}))
+
+	retry := servertest.Decode[api.Reply](d.author.Post(path, api.NewReplyInput{ClientID: "retried", Text: "At seven."}))
+
+	assert.Equal(t, first.ID, retry.ID)
+	assert.Equal(t, "At seven.", retry.Text)
+}
+
+func TestClientIDOfAReplyToAnotherPostIsRefused(t *testing.T) {
+	t.Parallel()
+	d := startDiscussion(t)
+	input := api.NewReplyInput{ClientID: "reused", Text: "Thank you."}
+	d.author.Post(servertest.BuildPostPath(d.post.ID)+"/replies", input).RequireSuccess()
+	otherPost := d.author.CreatePost(servertest.BuildPostInput())
+
+	response := d.author.Post(servertest.BuildPostPath(otherPost.ID)+"/replies", input)
+
+	assert.Contains(t, *response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidInput).Fields, "clientId")
+}
+
 func TestRepliesContinueFromTheDetailsCursor(t *testing.T) {
 	t.Parallel()
 	d := startDiscussion(t)

@@ -18,6 +18,7 @@ import (
 
 var errVisibilityLocked = apperror.NewConflict(api.ErrorCodePostVisibilityLocked, "visibility cannot widen after another member has replied")
 
+// CreatePost saves over a post with the same clientId, so a retry keeps edits made after a lost response.
 func (h *Handler) CreatePost(ctx context.Context, request api.CreatePostRequestObject) (api.CreatePostResponseObject, error) {
 	input := *request.Body
 	if input.ClientID == nil {
@@ -36,6 +37,9 @@ func (h *Handler) CreatePost(ctx context.Context, request api.CreatePostRequestO
 		postID, err = tx.FindPostIDByClientID(ctx, db.FindPostIDByClientIDParams{
 			AuthorID: access.GetViewer(ctx).ID, ClientID: *input.ClientID,
 		})
+		if err == nil {
+			return updatePost(ctx, tx, postID, input, schedule)
+		}
 		if !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
@@ -60,31 +64,35 @@ func (h *Handler) UpdatePost(ctx context.Context, request api.UpdatePostRequestO
 	}
 
 	err = h.Store.Transact(ctx, func(tx *store.Tx) error {
-		previous, err := lockOwnPost(ctx, tx, request.PostID)
-		if err != nil {
-			return err
-		}
-		isRescheduled := !schedule.equals(getSchedule(previous))
-		if isRescheduled && schedule.hasEnded(tx.Now) {
-			return errEnded
-		}
-		if err := validateChange(ctx, tx, previous, input); err != nil {
-			return err
-		}
-		input.ClientID = &previous.ClientID
-		if err := savePost(ctx, tx, previous.ID, input, schedule); err != nil {
-			return err
-		}
-		if previous.Kind != db.PostKindEvent {
-			return nil
-		}
-		return updateAttendees(ctx, tx, previous, isRescheduled)
+		return updatePost(ctx, tx, request.PostID, input, schedule)
 	})
 	if err != nil {
 		return nil, err
 	}
 	post, err := h.getVisiblePost(ctx, request.PostID)
 	return api.UpdatePost200JSONResponse(post), err
+}
+
+func updatePost(ctx context.Context, tx *store.Tx, postID uuid.UUID, input api.PostInput, schedule schedule) error {
+	previous, err := lockOwnPost(ctx, tx, postID)
+	if err != nil {
+		return err
+	}
+	isRescheduled := !schedule.equals(getSchedule(previous))
+	if isRescheduled && schedule.hasEnded(tx.Now) {
+		return errEnded
+	}
+	if err := validateChange(ctx, tx, previous, input); err != nil {
+		return err
+	}
+	input.ClientID = &previous.ClientID
+	if err := savePost(ctx, tx, previous.ID, input, schedule); err != nil {
+		return err
+	}
+	if previous.Kind != db.PostKindEvent {
+		return nil
+	}
+	return updateAttendees(ctx, tx, previous, isRescheduled)
 }
 
 func validateChange(ctx context.Context, tx *store.Tx, previous db.Post, input api.PostInput) error {

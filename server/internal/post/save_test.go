@@ -22,6 +22,28 @@ func TestConcurrentRetriesCreateOnePost(t *testing.T) {
 	}
 }
 
+func TestRetriedPostKeepsEditsMadeAfterALostResponse(t *testing.T) {
+	t.Parallel()
+	author := servertest.Start(t).CreateMember("Mateo Rojas")
+	input := servertest.BuildPostInput()
+	first := author.CreatePost(input)
+
+	retry := author.CreatePost(servertest.RestrictToConnections(input))
+
+	assert.Equal(t, first.ID, retry.ID)
+	assert.Equal(t, api.PostVisibilityConnections, retry.Visibility)
+}
+
+func TestSavingAnUnchangedPostDoesNotMarkItEdited(t *testing.T) {
+	t.Parallel()
+	author := servertest.Start(t).CreateMember("Mateo Rojas")
+	input := servertest.BuildPostInput()
+
+	saved := servertest.Decode[api.Post](author.Put(servertest.BuildPostPath(author.CreatePost(input).ID), input))
+
+	assert.Nil(t, saved.EditedAt)
+}
+
 func TestInvalidPostNamesTheField(t *testing.T) {
 	t.Parallel()
 	author := servertest.Start(t).CreateMember("Mateo Rojas")

@@ -29,7 +29,7 @@ func (h *Handler) CreateStayRequest(ctx context.Context, call api.CreateStayRequ
 
 func findOrCreateRequest(ctx context.Context, tx *store.Tx, input api.StayRequestInput) (uuid.UUID, error) {
 	guestID := access.GetViewer(ctx).ID
-	hostID, err := tx.GetRequestedHostID(ctx, db.GetRequestedHostIDParams{ViewerID: guestID, ListingID: input.ListingID})
+	hostID, err := tx.GetRequestedHostID(ctx, db.GetRequestedHostIDParams{ViewerID: guestID, ListingID: input.ListingID, ClientID: input.ClientID})
 	if err != nil {
 		return uuid.Nil, err
 	}

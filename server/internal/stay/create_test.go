@@ -169,3 +169,15 @@ func TestConcurrentSubmissionsCreateOneRequest(t *testing.T) {
 		require.Equal(t, expectedID, servertest.Decode[api.StayRequest](response).ID)
 	}
 }
+
+func TestRetryReturnsTheRequestAfterItsListingIsDeleted(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	input := servertest.BuildStayRequestInput(f.listingID, "2027-04-10", "2027-04-12")
+	first := servertest.Decode[api.StayRequest](f.guest.Post("/requests", input))
+	f.host.Delete("/listings/" + f.listingID.String()).RequireSuccess()
+
+	retry := servertest.Decode[api.StayRequest](f.guest.Post("/requests", input))
+
+	require.Equal(t, first.ID, retry.ID)
+}

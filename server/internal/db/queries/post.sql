@@ -56,7 +56,16 @@ ON CONFLICT (id) DO UPDATE
 SET kind = excluded.kind, visibility = excluded.visibility, title = excluded.title, body = excluded.body,
     photo_keys = excluded.photo_keys, place_id = excluded.place_id, lat = excluded.lat, lng = excluded.lng,
     event_start = excluded.event_start, event_end = excluded.event_end,
-    travel_from = excluded.travel_from, travel_to = excluded.travel_to, edited_at = excluded.created_at
+    travel_from = excluded.travel_from, travel_to = excluded.travel_to,
+    edited_at = CASE
+        WHEN (posts.kind, posts.visibility, posts.title, posts.body, posts.photo_keys, posts.place_id,
+              posts.event_start, posts.event_end, posts.travel_from, posts.travel_to)
+            IS DISTINCT FROM
+             (excluded.kind, excluded.visibility, excluded.title, excluded.body, excluded.photo_keys, excluded.place_id,
+              excluded.event_start, excluded.event_end, excluded.travel_from, excluded.travel_to)
+        THEN excluded.created_at
+        ELSE posts.edited_at
+    END
 RETURNING *;
 
 -- name: DeletePost :exec

@@ -18,6 +18,10 @@ INSERT INTO replies (post_id, author_id, client_id, text, created_at)
 VALUES (@post_id, @author_id, @client_id, @text, @now)
 ON CONFLICT (author_id, client_id) DO NOTHING;
 
+-- name: UpdateRetriedReply :execrows
+UPDATE replies SET text = @text, edited_at = CASE WHEN text = @text THEN edited_at ELSE @now::timestamptz END
+WHERE author_id = @author_id AND client_id = @client_id AND post_id = @post_id;
+
 -- name: UpdateReply :one
 UPDATE replies SET text = @text, edited_at = @now::timestamptz
 WHERE replies.id = @id AND replies.author_id = @viewer_id

@@ -76,7 +76,11 @@ SELECT * FROM stay_requests WHERE id = @id AND (guest_id = @viewer_id OR host_id
 SELECT id FROM stay_requests WHERE guest_id = @guest_id AND client_id = @client_id;
 
 -- name: GetRequestedHostID :one
-SELECT host_id FROM visible_listings(@viewer_id) AS listing WHERE listing.id = @listing_id::uuid;
+-- A retry finds its host even if the listing has been deleted or hidden since.
+SELECT host_id FROM stay_requests WHERE guest_id = @viewer_id::uuid AND stay_requests.client_id = @client_id
+UNION ALL
+SELECT host_id FROM visible_listings(@viewer_id::uuid) AS listing WHERE listing.id = @listing_id::uuid
+LIMIT 1;
 
 -- name: CreateStayRequest :one
 INSERT INTO stay_requests (
