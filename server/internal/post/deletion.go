@@ -69,6 +69,12 @@ func EraseMemberData(ctx context.Context, tx *store.Tx, memberID uuid.UUID) erro
 // deletePost deletes a post with its photos and replies. An event that members still plan to attend
 // is cancelled instead: post.Title, its time and its place remain, so that they can tell which it was.
 func deletePost(ctx context.Context, tx *store.Tx, post db.Post) error {
+	if post.Kind == db.PostKindTravel {
+		// Without the lock, a plan that is being saved could create a notification that refers to this one.
+		if err := tx.LockTravelMatching(ctx); err != nil {
+			return err
+		}
+	}
 	if err := media.SetAttachments(ctx, tx, post.AuthorID, db.MediaParentTypePost, post.ID, nil); err != nil {
 		return err
 	}

@@ -13,6 +13,10 @@ import (
 // RemoveReview hides a review for an admin and takes it out of every rating. The row remains, so
 // its author cannot review the request again.
 func RemoveReview(ctx context.Context, tx *store.Tx, reviewID uuid.UUID) error {
+	// Deleting the listing also locks it before its reviews.
+	if err := tx.LockReviewedListing(ctx, reviewID); err != nil {
+		return err
+	}
 	listingID, err := tx.MarkReviewRemoved(ctx, db.MarkReviewRemovedParams{ID: reviewID, Now: tx.Now})
 	if err != nil || listingID == nil {
 		return err

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"porchlight/internal/api"
 	"porchlight/internal/review"
@@ -42,4 +43,27 @@ func TestRemovedReviewCannotBeWrittenAgain(t *testing.T) {
 	removeReview(t, stay.app, stay.guest.CreateReview(stay.requestID, 1).ID)
 
 	stay.guest.SubmitReview(stay.requestID, 1).RequireError(http.StatusConflict, api.ErrorCodeAlreadyReviewed)
+}
+
+func TestRemovalDoesNotDeadlockWithTheListingsDeletion(t *testing.T) {
+	t.Parallel()
+	stay := startWithCompletedStay(t)
+	reviewID := stay.guest.CreateReview(stay.requestID, 1).ID
+	var removal errgroup.Group
+
+	require.NoError(t, stay.app.Store.Transact(t.Context(), func(deletion *store.Tx) error {
+		_, err := deletion.LockListing(t.Context(), stay.listingID)
+		require.NoError(t, err)
+		removal.Go(func() error {
+			return stay.app.Store.Transact(t.Context(), func(tx *store.Tx) error {
+				assert.NoError(t, review.RemoveReview(t.Context(), tx, reviewID))
+				return nil
+			})
+		})
+		stay.app.WaitForBlockedQuery()
+		require.NoError(t, deletion.DeleteListing(t.Context(), stay.listingID))
+		return nil
+	}))
+
+	require.NoError(t, removal.Wait())
 }

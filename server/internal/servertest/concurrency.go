@@ -1,6 +1,10 @@
 package servertest
 
-import "sync"
+import (
+	"sync"
+
+	"github.com/stretchr/testify/require"
+)
 
 // CallConcurrently starts callCount calls together and returns their responses by index.
 func CallConcurrently(callCount int, call func(index int) *Response) []*Response {
@@ -25,4 +29,12 @@ func CountStatuses(responses []*Response) map[int]int {
 		counts[response.Status]++
 	}
 	return counts
+}
+
+// WaitForBlockedQuery returns once a query on the app's database is waiting for a lock.
+func (a *App) WaitForBlockedQuery() {
+	a.t.Helper()
+	require.Eventually(a.t, func() bool {
+		return a.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
+	}, pollTimeout, pollInterval)
 }

@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	jobPollInterval = 10 * time.Millisecond
-	jobTimeout      = 30 * time.Second
+	pollInterval = 10 * time.Millisecond
+	pollTimeout  = 30 * time.Second
 )
 
 // RunPeriodicJobs runs each periodic job once, at the time on the clock.
@@ -25,8 +25,8 @@ func (a *App) RunPeriodicJobs() {
 func (a *App) RunQueuedJobs() {
 	a.t.Helper()
 	client, err := river.NewClient(riverpgxv5.New(a.Store.Pool), &river.Config{
-		FetchCooldown:     jobPollInterval,
-		FetchPollInterval: jobPollInterval,
+		FetchCooldown:     pollInterval,
+		FetchPollInterval: pollInterval,
 		Logger:            a.newLogger(),
 		PollOnly:          true,
 		Queues:            map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: 1}},
@@ -38,7 +38,7 @@ func (a *App) RunQueuedJobs() {
 
 	require.Eventually(a.t, func() bool {
 		return a.CountRows("river_job WHERE state IN ('available', 'running') AND errors IS NULL") == 0
-	}, jobTimeout, jobPollInterval)
+	}, pollTimeout, pollInterval)
 	require.NoError(a.t, client.Stop(a.t.Context()))
 
 	var jobErrors string

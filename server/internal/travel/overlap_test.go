@@ -4,10 +4,13 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porchlight/internal/api"
 	"porchlight/internal/db"
+	"porchlight/internal/post"
 	"porchlight/internal/servertest"
+	"porchlight/internal/store"
 )
 
 // trip is a member's travel plan for all members, made by buildNairobiPlan.
@@ -144,4 +147,21 @@ func TestOverlapInThePastNotifiesNobody(t *testing.T) {
 	other.CreatePost(servertest.BuildTravelInput(servertest.NairobiPlaceID, "2027-05-06", "2027-05-09"))
 
 	assert.Equal(t, []int{0, 0}, trip.countMatchNotifications(other))
+}
+
+func TestPlanIsSavedWhileAnOverlappingOneIsDeleted(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	deletedID := app.CreateMember("Priya Shah").CreatePost(buildNairobiPlan()).ID
+	traveller := app.CreateMember("Tom Visser")
+	responses := make(chan *servertest.Response, 1)
+
+	require.NoError(t, app.Store.Transact(t.Context(), func(tx *store.Tx) error {
+		require.NoError(t, post.RemovePost(t.Context(), tx, deletedID))
+		go func() { responses <- traveller.Post("/posts", buildNairobiPlan()) }()
+		app.WaitForBlockedQuery()
+		return nil
+	}))
+
+	(<-responses).RequireSuccess()
 }

@@ -31,6 +31,9 @@ SELECT listing.title, listing.rating_sum, listing.review_count
 FROM visible_listings(@viewer_id::uuid) AS listing
 WHERE listing.id = @listing_id::uuid;
 
+-- name: LockReviewedListing :exec
+SELECT FROM listings WHERE id = (SELECT listing_id FROM reviews WHERE reviews.id = @review_id) FOR NO KEY UPDATE;
+
 -- name: MarkReviewRemoved :one
 UPDATE reviews SET removed_at = coalesce(removed_at, @now::timestamptz) WHERE id = @id RETURNING listing_id;
 
