@@ -28,7 +28,12 @@ func (d Date) CountDaysUntil(end Date) int {
 // GetStartTime returns the instant at which the date begins in an IANA time zone.
 func (d Date) GetStartTime(timeZone string) time.Time {
 	year, month, day := d.toTime().Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, MustLoadLocation(timeZone)).UTC()
+	start := time.Date(year, month, day, 0, 0, 0, 0, MustLoadLocation(timeZone))
+	// Where daylight saving time skips midnight, time.Date can return 23:00 of the previous day.
+	if formatDate(start) != d {
+		_, start = start.ZoneBounds()
+	}
+	return start.UTC()
 }
 
 // Format formats the date with a layout of the time package.

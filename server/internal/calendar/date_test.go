@@ -29,3 +29,9 @@ func TestStartTimeFollowsDaylightSavingTime(t *testing.T) {
 
 	assert.Equal(t, expected, calendar.Date("2027-07-10").GetStartTime("Europe/Berlin"))
 }
+
+func TestDayWithoutMidnightStartsAtTheClockChange(t *testing.T) {
+	expected := time.Date(2027, 9, 5, 4, 0, 0, 0, time.UTC)
+
+	assert.Equal(t, expected, calendar.Date("2027-09-05").GetStartTime("America/Santiago"))
+}

@@ -28,9 +28,12 @@ func New[Key comparable](callsPerMinute int) *Limiter[Key] {
 // TakeToken counts one call, and returns a rate_limited error if the key has exceeded its limit.
 func (l *Limiter[Key]) TakeToken(key Key) error {
 	refillInterval := time.Minute / time.Duration(l.callsPerMinute)
-	bucket := rate.NewLimiter(rate.Every(refillInterval), l.callsPerMinute)
-	if existing, found, _ := l.buckets.PeekOrAdd(key, bucket); found {
-		bucket = existing
+	bucket, found := l.buckets.Get(key)
+	if !found {
+		bucket = rate.NewLimiter(rate.Every(refillInterval), l.callsPerMinute)
+		if concurrent, found, _ := l.buckets.PeekOrAdd(key, bucket); found {
+			bucket = concurrent
+		}
 	}
 	if !bucket.Allow() {
 		return apperror.NewRateLimited(api.ErrorCodeRateLimited, "too many requests", refillInterval)
