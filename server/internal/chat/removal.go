@@ -12,8 +12,6 @@ import (
 	"porchlight/internal/store"
 )
 
-var threadsChangedFrame = api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}
-
 // RemoveMessage erases a message's text for both members, and stops counting it as unread.
 func RemoveMessage(ctx context.Context, tx *store.Tx, messageID uuid.UUID) error {
 	message, err := tx.GetMessage(ctx, messageID)
@@ -41,7 +39,7 @@ func RemoveConnection(ctx context.Context, tx *store.Tx, memberID, otherMemberID
 	if err := tx.DeleteConnection(ctx, db.DeleteConnectionParams{MemberID: memberID, OtherMemberID: otherMemberID}); err != nil {
 		return err
 	}
-	return realtime.PublishFrame(ctx, tx, threadsChangedFrame, memberID, otherMemberID)
+	return realtime.PublishThreadsChange(ctx, tx, memberID, otherMemberID)
 }
 
 // EraseMemberData deletes a member's connections and empties their inbox. Their messages stay
@@ -54,5 +52,5 @@ func EraseMemberData(ctx context.Context, tx *store.Tx, memberID uuid.UUID) erro
 	if err != nil {
 		return err
 	}
-	return realtime.PublishFrame(ctx, tx, threadsChangedFrame, otherMemberIDs...)
+	return realtime.PublishThreadsChange(ctx, tx, otherMemberIDs...)
 }

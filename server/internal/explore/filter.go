@@ -29,9 +29,9 @@ func parseFilter(placeID *int, checkIn, checkOut *calendar.Date, guests *int) (F
 	}
 	filter := Filter{CheckIn: checkIn, CheckOut: checkOut, Guests: guests}
 	if placeID != nil {
-		place, found := gazetteer.FindPlace(*placeID)
-		if !found {
-			return Filter{}, apperror.NewInvalidField("placeId", "is not a gazetteer entry")
+		place, err := gazetteer.ResolvePlaceID(*placeID)
+		if err != nil {
+			return Filter{}, err
 		}
 		filter.Center = &geo.Point{Lat: place.Lat, Lng: place.Lng}
 	}

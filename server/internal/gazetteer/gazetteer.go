@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"porchlight/internal/api"
+	"porchlight/internal/apperror"
 	"porchlight/internal/geo"
 )
 
@@ -24,6 +25,15 @@ func FindPlace(id int) (api.Place, bool) {
 		return api.Place{}, false
 	}
 	return data.buildPlace(data.places[index]), true
+}
+
+// ResolvePlaceID is FindPlace for the placeId field of a call.
+func ResolvePlaceID(id int) (api.Place, error) {
+	place, found := FindPlace(id)
+	if !found {
+		return api.Place{}, apperror.NewInvalidField("placeId", "is not a gazetteer entry")
+	}
+	return place, nil
 }
 
 // FindNearestPlace returns the town whose estimated edge is nearest to the point, so a point inside

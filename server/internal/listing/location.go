@@ -18,9 +18,9 @@ func setLocationFields(fields *db.UpdateListingParams, input api.ListingInput) e
 	if input.PlaceID == nil || input.Lat == nil || input.Lng == nil {
 		return apperror.NewInvalidField("placeId", "must be given together with lat and lng")
 	}
-	place, found := gazetteer.FindPlace(*input.PlaceID)
-	if !found {
-		return apperror.NewInvalidField("placeId", "is not a gazetteer entry")
+	place, err := gazetteer.ResolvePlaceID(*input.PlaceID)
+	if err != nil {
+		return err
 	}
 
 	// The town is public, so it depends on the approximate point alone.

@@ -8,7 +8,6 @@ import (
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
-	"porchlight/internal/apperror"
 	"porchlight/internal/db"
 	"porchlight/internal/gazetteer"
 	"porchlight/internal/media"
@@ -75,9 +74,9 @@ func buildProfileParams(memberID uuid.UUID, input api.ProfileInput) (db.UpdatePr
 		DirectoryVisible: input.DirectoryVisible,
 	}
 	if input.PlaceID != nil {
-		place, found := gazetteer.FindPlace(*input.PlaceID)
-		if !found {
-			return params, apperror.NewInvalidField("placeId", "is not in the gazetteer")
+		place, err := gazetteer.ResolvePlaceID(*input.PlaceID)
+		if err != nil {
+			return params, err
 		}
 		params.PlaceID, params.City, params.Country = &place.ID, place.City, place.Country
 		params.CityLat, params.CityLng = &place.Lat, &place.Lng

@@ -42,9 +42,9 @@ func parseSchedule(input api.PostInput) (schedule, error) {
 	if input.Kind != api.PostKindEvent && input.Kind != api.PostKindTravel {
 		return schedule{}, nil
 	}
-	place, found := gazetteer.FindPlace(lo.FromPtr(input.PlaceID))
-	if !found {
-		return schedule{}, apperror.NewInvalidField("placeId", "must be the ID of a place")
+	place, err := gazetteer.ResolvePlaceID(lo.FromPtr(input.PlaceID))
+	if err != nil {
+		return schedule{}, err
 	}
 	if input.Kind == api.PostKindEvent {
 		return parseEventSchedule(input, place)

@@ -65,6 +65,11 @@ func PublishBadgeChange(ctx context.Context, tx *store.Tx, memberIDs ...uuid.UUI
 	return PublishFrame(ctx, tx, api.BadgesChangedFrame{Type: api.BadgesChangedFrameTypeBadgesChanged}, memberIDs...)
 }
 
+// PublishThreadsChange tells the members' devices, after the commit, to fetch their threads.
+func PublishThreadsChange(ctx context.Context, tx *store.Tx, memberIDs ...uuid.UUID) error {
+	return PublishFrame(ctx, tx, api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}, memberIDs...)
+}
+
 // PublishPush sends a push frame to the given sessions of a member, after the commit. It sets the
 // frame's type and shortens a long title or body.
 func PublishPush(ctx context.Context, tx *store.Tx, memberID uuid.UUID, sessionIDs []uuid.UUID, frame api.PushFrame) error {

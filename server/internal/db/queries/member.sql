@@ -1,7 +1,7 @@
 -- name: FindOrCreateMember :one
--- The no-op update locks and returns an existing row.
+-- The no-op update locks and returns an existing row. Its column does not fire the directory's trigger.
 INSERT INTO members (email, created_at) VALUES (@email::text, @now)
-ON CONFLICT (email) DO UPDATE SET status = members.status
+ON CONFLICT (email) DO UPDATE SET created_at = members.created_at
 RETURNING *;
 
 -- name: GetMemberProfile :one
