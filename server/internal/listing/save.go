@@ -84,9 +84,14 @@ func updateFields(ctx context.Context, tx *store.Tx, current db.Listing, input a
 	if err := setLocationFields(&fields, input); err != nil {
 		return db.Listing{}, err
 	}
-	updated, err := tx.UpdateListing(ctx, fields)
-	if err != nil || updated.Status == db.ListingStatusDraft {
-		return updated, err
+	// The check precedes the write, because a published listing without a point cannot be indexed.
+	if fields.Status != db.ListingStatusDraft {
+		err := validateCompleteness(db.Listing{
+			PhotoKeys: fields.PhotoKeys, Description: fields.Description, Rules: fields.Rules, PlaceID: fields.PlaceID, Address: fields.Address,
+		})
+		if err != nil {
+			return db.Listing{}, err
+		}
 	}
-	return updated, validateCompleteness(updated)
+	return tx.UpdateListing(ctx, fields)
 }
