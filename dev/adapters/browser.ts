@@ -31,4 +31,5 @@ export const adapters: Adapters = {
   settings: { openSettings: async () => console.info('A phone opens the system Settings here.') },
   sharing: fakeSharing,
   socket,
+  temporaryFiles: { deleteFiles() {} },
 };

@@ -2,8 +2,6 @@ import axios from 'axios';
 
 import type { SharingAdapter } from '@/platform/sharing';
 
-const objectUrls: string[] = [];
-
 /** Saves the file as a browser download. */
 export const fakeSharing: SharingAdapter = {
   async shareDownload({ url, headers, fileName }) {
@@ -12,10 +10,5 @@ export const fakeSharing: SharingAdapter = {
     link.href = URL.createObjectURL(data);
     link.download = fileName;
     link.click();
-    objectUrls.push(link.href);
-  },
-
-  deleteDownloads() {
-    for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
   },
 };

@@ -13,6 +13,7 @@ import type { SecureStorageAdapter } from './secure-storage';
 import type { SettingsAdapter } from './settings';
 import type { SharingAdapter } from './sharing';
 import type { SocketAdapter } from './socket';
+import type { TemporaryFilesAdapter } from './temporary-files';
 
 /** Everything that the app needs from native modules. The entry point supplies the implementations. */
 export interface Adapters {
@@ -31,4 +32,5 @@ export interface Adapters {
   settings: SettingsAdapter;
   sharing: SharingAdapter;
   socket: SocketAdapter;
+  temporaryFiles: TemporaryFilesAdapter;
 }

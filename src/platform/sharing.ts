@@ -8,6 +8,4 @@ export interface Download {
 export interface SharingAdapter {
   /** Streams the file to disk and offers it through the system sheet. Rejects if the download fails. */
   shareDownload(download: Download): Promise<void>;
-  /** Deletes the files that `shareDownload` left for the receiving app to read. */
-  deleteDownloads(): void;
 }

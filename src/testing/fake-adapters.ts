@@ -34,7 +34,8 @@ export function createFakeAdapters(): Adapters {
     push: { register: jest.fn(), unregister: jest.fn(), onReceive: jest.fn() },
     secureStorage: createFakeSecureStorage(),
     settings: { openSettings: jest.fn() },
-    sharing: { shareDownload: jest.fn(), deleteDownloads: jest.fn() },
+    sharing: { shareDownload: jest.fn() },
     socket: new FakeSocket(),
+    temporaryFiles: { deleteFiles: jest.fn() },
   };
 }

@@ -14,6 +14,7 @@ import { secureStorage } from './secure-storage';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { socket } from './socket';
+import { temporaryFiles } from './temporary-files';
 
 export const nativeAdapters: Adapters = {
   calendar,
@@ -31,4 +32,5 @@ export const nativeAdapters: Adapters = {
   settings,
   sharing,
   socket,
+  temporaryFiles,
 };

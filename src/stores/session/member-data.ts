@@ -21,7 +21,7 @@ function clearImageCache(): Promise<unknown> {
 const cleanups: SessionCleanup[] = [
   clearQueryCache,
   clearImageCache,
-  ({ sharing }) => sharing.deleteDownloads(),
+  ({ temporaryFiles }) => temporaryFiles.deleteFiles(),
 ];
 
 /**
