@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useStackNavigation } from '@/navigation/stack';
 
 import { IconButton, type IconButtonProps } from './IconButton';
 
@@ -14,7 +14,7 @@ type BackButtonProps = Pick<IconButtonProps, 'variant' | 'style'> & {
 };
 
 export function BackButton({ kind = 'back', onPress, ...buttonProps }: BackButtonProps) {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   return (
     <IconButton {...appearances[kind]} onPress={onPress ?? (() => navigation.goBack())} {...buttonProps} />
   );

@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import type { ListingSummary } from '@/api/generated';
 import { useOpenListing } from '@/hooks/use-open-listing';
-import { getFirstName, joinDetails } from '@/lib/format';
-import { placeTypes } from '@/lib/place-types';
+import { getFirstName } from '@/lib/format';
+import { formatListingDetails } from '@/lib/listing-format';
 import { createStyles } from '@/theme';
 
 import { AppText } from './AppText';
@@ -43,7 +43,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
             </Row>
           </View>
           <AppText variant="secondary" color="textMuted">
-            {joinDetails(listing.city, placeTypes[listing.placeType].label, `Sleeps ${listing.capacity}`)}
+            {formatListingDetails(listing)}
           </AppText>
         </Column>
         <AvailabilityTag nights={listing.nextAvailable} />
@@ -52,15 +52,19 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   );
 });
 
-export function ListingCardSkeleton() {
+export function ListingCardSkeleton({
+  aspectRatio = PHOTO_ASPECT_RATIO,
+  children,
+}: PropsWithChildren<{ aspectRatio?: number }>) {
   const styles = useStyles();
   return (
     <Card padding="sm">
-      <SkeletonBlock aspectRatio={PHOTO_ASPECT_RATIO} />
+      <SkeletonBlock aspectRatio={aspectRatio} />
       <Column gap="md" style={styles.details}>
         <SkeletonLine width="70%" />
         <SkeletonLine width="55%" />
         <SkeletonBlock width={140} height={26} radius="pill" />
+        {children}
       </Column>
     </Card>
   );

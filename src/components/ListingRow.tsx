@@ -2,8 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ListingSummary } from '@/api/generated';
 import { useOpenListing } from '@/hooks/use-open-listing';
-import { joinDetails } from '@/lib/format';
-import { placeTypes } from '@/lib/place-types';
+import { formatListingDetails } from '@/lib/listing-format';
 import { createStyles, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
@@ -26,7 +25,7 @@ export function ListingRow({ listing, style }: { listing: ListingSummary; style?
           {listing.title}
         </AppText>
         <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-          {joinDetails(listing.city, placeTypes[listing.placeType].label, `Sleeps ${listing.capacity}`)}
+          {formatListingDetails(listing)}
         </AppText>
         <Row wrap style={styles.tags}>
           <AvailabilityTag nights={listing.nextAvailable} />

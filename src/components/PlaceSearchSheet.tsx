@@ -17,8 +17,6 @@ import { QueryContent } from './QueryContent';
 import { ScrollContent } from './ScrollContent';
 import { SkeletonRows } from './Skeleton';
 
-const SEARCH_DELAY_MS = 120;
-
 type PlaceSearchSheetProps = {
   title: string;
   onSelect: (place: Place) => void;
@@ -69,7 +67,7 @@ export function PlaceSearchSheet({ title, onSelect, onClose, children }: PlaceSe
 
 function PlaceResults({ text, onSelect }: { text: string; onSelect: (place: Place) => void }) {
   const query = useQuery({
-    ...searchPlacesOptions({ query: { q: useDebouncedValue(text, SEARCH_DELAY_MS) } }),
+    ...searchPlacesOptions({ query: { q: useDebouncedValue(text) } }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     meta: { persist: false },

@@ -1,19 +1,16 @@
-import { confirmAction, showToast } from '@/components/overlay';
+import { showToast } from '@/components/overlay';
 import { useAdapters } from '@/platform';
 import type { CalendarEvent } from '@/platform/calendar';
 
+import { useSettingsPrompt } from './use-settings-prompt';
+
 /** Returns a function that opens the system's event form and tells the member the outcome. */
 export function useAddToCalendar() {
-  const { calendar, settings } = useAdapters();
-
-  async function offerSettings() {
-    const isConfirmed = await confirmAction({
-      title: 'Calendar access is off',
-      message: 'Allow it in Settings to add this to your calendar.',
-      confirmLabel: 'Open Settings',
-    });
-    if (isConfirmed) await settings.openSettings();
-  }
+  const { calendar } = useAdapters();
+  const offerSettings = useSettingsPrompt({
+    title: 'Calendar access is off',
+    message: 'Allow it in Settings to add this to your calendar.',
+  });
 
   return async function addToCalendar(event: CalendarEvent) {
     try {

@@ -1,4 +1,4 @@
-import type { NightRange } from '@/api/generated';
+import type { NightRange, StayDates } from '@/api/generated';
 
 import { addDays, countNights } from './calendar-date';
 
@@ -70,4 +70,9 @@ export function getRangePosition({ start, end }: DateSelection, date: string) {
   if (date === start) return !end || end === start ? 'single' : 'start';
   if (date === end) return 'end';
   return start && end && start < date && date < end ? 'middle' : undefined;
+}
+
+/** Undefined until both dates are selected. */
+export function toStayDates({ start, end }: DateSelection): StayDates | undefined {
+  return start && end ? { checkIn: start, checkOut: end } : undefined;
 }

@@ -1,10 +1,9 @@
 import { create } from 'zustand';
 
-import type { Place } from '@/api/generated';
+import type { Place, StayDates } from '@/api/generated';
 
 import { registerSessionCleanup } from './session';
 
-export type StayDates = { checkIn: string; checkOut: string };
 export type ExploreFilters = { place?: Place; dates?: StayDates; guests: number };
 
 const defaultFilters: ExploreFilters = { guests: 1 };

@@ -26,7 +26,7 @@ export const useAppearanceStore = create<AppearanceState>()(
       setTextSize: (textSize) => set({ textSize }),
     }),
     {
-      name: 'appearance',
+      name: 'porchlight.appearance',
       storage: createJSONStorage(() => AsyncStorage),
       partialize: ({ colorMode, textSize }) => ({ colorMode, textSize }),
       // Also runs when the read fails, in which case the defaults apply.

@@ -3,16 +3,13 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 
-import { AppText } from '../AppText';
 import type { ButtonVariant } from '../Button';
 import { FooterSummaryRow, type FooterSummary } from '../Footer';
-import { FieldError } from './Field';
 import { FormLayout } from './FormLayout';
 import { SubmitButton } from './SubmitButton';
+import { SubmitMessages } from './SubmitMessages';
 import { useFormSubmit } from './use-form-submit';
 import type { ZodForm } from './use-zod-form';
-
-const MAX_FOOTER_FONT_SCALE = 1.3;
 
 type FormScreenProps<Input extends FieldValues, Output> = {
   form: ZodForm<Input, Output>;
@@ -57,12 +54,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   );
   const footer = (
     <>
-      <FieldError announce message={errorMessage} maxScale={MAX_FOOTER_FONT_SCALE} />
-      {disabledReason ? (
-        <AppText variant="secondary" color="textMuted" align="center" maxScale={MAX_FOOTER_FONT_SCALE}>
-          {disabledReason}
-        </AppText>
-      ) : null}
+      <SubmitMessages errorMessage={errorMessage} disabledReason={disabledReason} />
       {summary ? <FooterSummaryRow {...summary}>{button}</FooterSummaryRow> : button}
     </>
   );

@@ -9,6 +9,7 @@ export { SearchField } from './SearchField';
 export { SelectField } from './SelectField';
 export { Stepper } from './Stepper';
 export { SubmitButton } from './SubmitButton';
+export { SubmitMessages } from './SubmitMessages';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { useFormField } from './use-form-field';

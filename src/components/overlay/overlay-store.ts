@@ -5,7 +5,7 @@ import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 
 import type { IconName } from '../Icon';
 
-type ConfirmationOptions = {
+export type ConfirmationOptions = {
   title: string;
   /** Names the consequence of confirming. */
   message?: string;

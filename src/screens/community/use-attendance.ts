@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage, invalidateTags } from '@/api';
+import { invalidateTags } from '@/api';
 import type { Post } from '@/api/generated';
 import { setAttendanceMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { showToast } from '@/components/overlay';
+import { showErrorToast } from '@/components/overlay';
 
 /** The viewer's attendance and the event's count, which change at once and revert if saving fails. */
 export function useAttendance(event: Post) {
@@ -12,7 +12,7 @@ export function useAttendance(event: Post) {
     // Runs quick repeated taps in order.
     scope: { id: `attendance:${event.id}` },
     onSuccess: () => invalidateTags('post'),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   // A list may have recycled this row for another event since the tap.
   const isSaving = isPending && variables.path.postId === event.id;

@@ -1,11 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { queryClient } from '@/api';
-import type { HostingPreferences } from '@/api/generated';
-import {
-  getHostingPreferencesOptions,
-  updateHostingPreferencesMutation,
-} from '@/api/generated/@tanstack/react-query.gen';
+import { type HostingPreferences, updateHostingPreferences } from '@/api/generated';
+import { getHostingPreferencesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { zHostingPreferences } from '@/api/generated/zod.gen';
 import { FormScreen, FormTextField, Stepper, SwitchRow, useFormField, useZodForm } from '@/components/form';
 import { Header } from '@/components/Header';
@@ -38,7 +35,6 @@ export function HostingPreferencesScreen() {
 
 function PreferencesForm({ preferences }: { preferences: HostingPreferences }) {
   const navigation = useStackNavigation();
-  const mutation = useMutation(updateHostingPreferencesMutation());
   const form = useZodForm(zHostingPreferences, preferences);
   const acceptingGuests = useFormField(form, 'acceptingGuests');
   const maxNights = useFormField(form, 'maxNights');
@@ -48,7 +44,8 @@ function PreferencesForm({ preferences }: { preferences: HostingPreferences }) {
   useEffect(() => form.reset(preferences, { keepDirtyValues: true }), [form, preferences]);
 
   async function savePreferences(body: HostingPreferences) {
-    queryClient.setQueryData(getHostingPreferencesOptions().queryKey, await mutation.mutateAsync({ body }));
+    const { data } = await updateHostingPreferences({ body });
+    queryClient.setQueryData(getHostingPreferencesOptions().queryKey, data);
     void invalidateListings();
     showToast('Hosting preferences saved');
     navigation.goBack();

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api';
 import type { OwnListingSummary } from '@/api/generated';
 import { pauseListingMutation, publishListingMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
-import { type SheetAction, showActionSheet, showToast } from '@/components/overlay';
+import { type SheetAction, showActionSheet, showErrorToast, showToast } from '@/components/overlay';
 import { useStackNavigation } from '@/navigation/stack';
 
 import type { StepName } from './editor/steps';
@@ -19,7 +18,7 @@ function buildCallbacks(successMessage: string) {
       await invalidateListings();
       showToast(successMessage);
     },
-    onError: (error: unknown) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   };
 }
 

@@ -7,13 +7,14 @@ import { AvailabilityTag } from '@/components/AvailabilityTag';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { ListingCardSkeleton } from '@/components/ListingCard';
 import { MediaImage } from '@/components/MediaImage';
 import { RatingLabel } from '@/components/RatingLabel';
-import { SkeletonBlock, SkeletonLine } from '@/components/Skeleton';
+import { SkeletonBlock } from '@/components/Skeleton';
 import { Tag } from '@/components/Tag';
 import type { Tone } from '@/components/tone';
-import { formatCount, joinDetails } from '@/lib/format';
-import { placeTypes } from '@/lib/place-types';
+import { formatCount } from '@/lib/format';
+import { formatListingDetails } from '@/lib/listing-format';
 import { useStackNavigation } from '@/navigation/stack';
 import { createStyles } from '@/theme';
 
@@ -65,7 +66,7 @@ export function OwnListingCard({ listing, onDelete }: OwnListingCardProps) {
               {listing.rating && <RatingLabel rating={listing.rating} />}
             </Row>
             <AppText variant="secondary" color="textMuted">
-              {joinDetails(listing.city, placeTypes[listing.placeType].label, `Sleeps ${listing.capacity}`)}
+              {formatListingDetails(listing)}
             </AppText>
           </Column>
           <Row wrap gap="sm">
@@ -93,17 +94,10 @@ export function OwnListingCard({ listing, onDelete }: OwnListingCardProps) {
 }
 
 export function OwnListingCardSkeleton() {
-  const styles = useStyles();
   return (
-    <Card padding="sm">
-      <SkeletonBlock aspectRatio={PHOTO_ASPECT_RATIO} />
-      <Column gap="md" style={styles.details}>
-        <SkeletonLine width="70%" />
-        <SkeletonLine width="55%" />
-        <SkeletonBlock width={140} height={26} radius="pill" />
-        <SkeletonBlock height={44} radius="pill" />
-      </Column>
-    </Card>
+    <ListingCardSkeleton aspectRatio={PHOTO_ASPECT_RATIO}>
+      <SkeletonBlock height={44} radius="pill" />
+    </ListingCardSkeleton>
   );
 }
 

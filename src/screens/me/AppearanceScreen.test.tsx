@@ -28,5 +28,5 @@ test('choosing a text size resizes the preview', () => {
 
 test('the choice is stored on the device', async () => {
   chooseOption('High contrast');
-  expect(await AsyncStorage.getItem('appearance')).toContain('"colorMode":"highContrast"');
+  expect(await AsyncStorage.getItem('porchlight.appearance')).toContain('"colorMode":"highContrast"');
 });

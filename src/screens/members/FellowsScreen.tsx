@@ -20,7 +20,6 @@ import { useStackNavigation } from '@/navigation/stack';
 import { type DirectoryFilter, DirectoryFilterChips } from './DirectoryFilterChips';
 import { DirectoryRow } from './DirectoryRow';
 
-const SEARCH_DELAY_MS = 150;
 const SUMMARY_STALE_TIME_MS = 5 * 60 * 1000;
 
 function describeDirectory({ memberCount, cityCount }: DirectorySummary) {
@@ -32,7 +31,7 @@ export function FellowsScreen() {
   const { navigate } = useStackNavigation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<DirectoryFilter>({});
-  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const searchTerm = useDebouncedValue(searchText.trim());
   const hasFilter = Boolean(filter.hosting || filter.cohort);
 
   const { data: summary } = useQuery({ ...getDirectorySummaryOptions(), staleTime: SUMMARY_STALE_TIME_MS });

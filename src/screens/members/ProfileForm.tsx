@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import type { ProfileInput, Viewer } from '@/api/generated';
-import { updateProfileMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { type ProfileInput, updateProfile, type Viewer } from '@/api/generated';
 import { zProfileInput } from '@/api/generated/zod.gen';
 import { FormScreen, FormTextField, useZodForm } from '@/components/form';
 import { PlacePicker } from '@/components/PlacePicker';
@@ -51,10 +49,10 @@ export function ProfileForm({ header, submitLabel, onSaved, children }: ProfileF
   });
   const photo = usePhotoUpload(viewer.photoKey);
   const [place, setPlace] = useState(viewer.place);
-  const mutation = useMutation({ ...updateProfileMutation(), onSuccess: applyViewerUpdate });
 
   async function saveProfile(values: ProfileInput) {
-    await mutation.mutateAsync({ body: { ...values, photoKey: photo.key, placeId: place?.id } });
+    const { data } = await updateProfile({ body: { ...values, photoKey: photo.key, placeId: place?.id } });
+    applyViewerUpdate(data);
     onSaved?.();
   }
 

@@ -1,12 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 
-import { getErrorMessage, usePagedQuery } from '@/api';
+import { usePagedQuery } from '@/api';
 import type { Notification } from '@/api/generated';
 import { listNotificationsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
-import { showToast } from '@/components/overlay';
+import { showErrorToast } from '@/components/overlay';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useBadgeCounts } from '@/hooks/use-badge-counts';
@@ -29,7 +29,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   }
 
   function markAllRead() {
-    markRead({ body: {} }, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+    markRead({ body: {} }, { onError: showErrorToast });
   }
 
   const header = (

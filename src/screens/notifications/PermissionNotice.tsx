@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useAdapters } from '@/platform';
+import { SettingsNotice } from '@/components/SettingsNotice';
 
 import { useNotificationPermission } from './use-notification-permission';
 
@@ -17,17 +17,13 @@ export function PermissionPrompt({ reason }: { reason: string }) {
 }
 
 export function PermissionDeniedNotice() {
-  const { settings } = useAdapters();
   const { permission } = useNotificationPermission();
   if (permission !== 'denied') return null;
 
   return (
-    <Notice
-      tone="warning"
+    <SettingsNotice
       icon="notifications-off"
       message="Notifications are off in your phone’s Settings. You still get badges and emails."
-    >
-      <Button compact variant="outline" label="Open Settings" onPress={settings.openSettings} />
-    </Notice>
+    />
   );
 }

@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { invalidateTags } from '@/api';
-import type { ReviewInput, StayRequest } from '@/api/generated';
-import { createReviewMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { createReview, type ReviewInput, type StayRequest } from '@/api/generated';
 import { zReviewInput } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -37,12 +34,11 @@ export function ReviewForm({ request }: { request: StayRequest }) {
   const navigation = useStackNavigation();
   const form = useZodForm(zReviewInput, { rating: 0, text: '' }, { rating: 'Choose from 1 to 5 stars.' });
   const ratingField = useFormField(form, 'rating');
-  const mutation = useMutation(createReviewMutation());
   const { question, placeholder, audience } = getWording(request);
   const deadline = request.lastReviewDate && `Open until ${formatDate(request.lastReviewDate, 'long')}`;
 
   async function postReview(body: ReviewInput) {
-    await mutation.mutateAsync({ path: { requestId: request.id }, body });
+    await createReview({ path: { requestId: request.id }, body });
     showToast('Thank you. Your review is posted.');
     navigation.goBack();
     void invalidateTags('review', 'stay', 'member', 'explore', 'chat', 'notification');

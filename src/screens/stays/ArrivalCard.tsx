@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import type { ExactLocation, StayRequestSummary } from '@/api/generated';
@@ -8,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { LinkedText } from '@/components/LinkedText';
-import { showToast } from '@/components/overlay';
+import { openLink } from '@/components/open-link';
 import { useAddToCalendar } from '@/hooks/use-add-to-calendar';
 import { formatTimeOfDay } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
@@ -21,7 +20,7 @@ function openDirections({ lat, lng }: ExactLocation) {
     ios: `https://maps.apple.com/?daddr=${lat},${lng}`,
     default: `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
   });
-  openURL(url).catch(() => showToast('We couldn’t open a map on this phone.', 'error'));
+  openLink(url);
 }
 
 /** Omits the arrival instructions: they can hold a door code, and calendars are often shared. */

@@ -2,7 +2,7 @@ import { acceptStayRequest, cancelStayRequest, declineStayRequest } from '@/api/
 import type { StayNoteInput, StayRequestSummary } from '@/api/generated';
 import { zStayNoteInput } from '@/api/generated/zod.gen';
 import { AppText } from '@/components/AppText';
-import { FieldError, FormTextField, SubmitButton, useFormSubmit, useZodForm } from '@/components/form';
+import { FormTextField, SubmitButton, SubmitMessages, useFormSubmit, useZodForm } from '@/components/form';
 import { Sheet, showToast } from '@/components/overlay';
 import { formatDateRange } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
@@ -76,7 +76,7 @@ export function DecisionSheet({ request, decision, visible, onClose }: DecisionS
       onClose={onClose}
       footer={
         <>
-          <FieldError announce message={errorMessage} />
+          <SubmitMessages errorMessage={errorMessage} />
           <SubmitButton
             label={submitLabel}
             variant={decision === 'accept' ? 'primary' : 'dangerFilled'}

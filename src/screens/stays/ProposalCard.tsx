@@ -1,11 +1,11 @@
-import { getErrorMessage, useIsOnline } from '@/api';
+import { useIsOnline } from '@/api';
 import { acceptStayDates, declineStayDates, type StayDates, withdrawStayDates } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
-import { confirmAction, showToast } from '@/components/overlay';
+import { confirmAction, showErrorToast, showToast } from '@/components/overlay';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
 import { formatDateRange } from '@/lib/format';
 import { formatStayDates, getShortName } from '@/lib/stay-format';
@@ -46,7 +46,7 @@ export function ProposalCard({ request, dates }: { request: CachedStayRequest; d
       await mutation.mutateAsync({ action, body: dates });
       showToast(successMessages[action]);
     } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
     }
   }
 

@@ -1,11 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { getErrorMessage, invalidateTags } from '@/api';
-import { deleteOfferMutation, getOfferStateOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTags } from '@/api';
+import { deleteOffer } from '@/api/generated';
+import { getOfferStateOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Notice } from '@/components/Notice';
-import { confirmAction, showToast } from '@/components/overlay';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { getFirstName } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -16,22 +17,20 @@ export function OfferPrompt({ plan }: { plan: TravelPlan }) {
   const navigation = useStackNavigation();
   const path = { postId: plan.id };
   const { data } = useQuery(getOfferStateOptions({ path }));
-  const withdrawal = useMutation({
-    ...deleteOfferMutation(),
-    onSuccess: () => invalidateTags('travel'),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
+  const [runAction, isWithdrawing] = useConfirmedAction(() => invalidateTags('travel'));
   const travellerName = getFirstName(plan.author.name);
   const openForm = () => navigation.navigate('OfferForm', path);
 
-  async function confirmWithdrawal() {
-    const isConfirmed = await confirmAction({
-      title: 'Withdraw your offer?',
-      message: `${travellerName} will no longer see it. A request they’ve already sent stays as it is.`,
-      confirmLabel: 'Withdraw offer',
-      destructive: true,
+  function confirmWithdrawal() {
+    return runAction({
+      confirmation: {
+        title: 'Withdraw your offer?',
+        message: `${travellerName} will no longer see it. A request they’ve already sent stays as it is.`,
+        confirmLabel: 'Withdraw offer',
+        destructive: true,
+      },
+      sendRequest: () => deleteOffer({ path }),
     });
-    if (isConfirmed) withdrawal.mutate({ path });
   }
 
   if (data?.offer) {
@@ -46,7 +45,7 @@ export function OfferPrompt({ plan }: { plan: TravelPlan }) {
             compact
             variant="danger"
             label="Withdraw"
-            busy={withdrawal.isPending}
+            busy={isWithdrawing}
             onPress={confirmWithdrawal}
           />
           <Button compact variant="outline" label="Edit offer" onPress={openForm} />

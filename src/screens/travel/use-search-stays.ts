@@ -1,6 +1,6 @@
-import type { Place } from '@/api/generated';
+import type { Place, StayDates } from '@/api/generated';
 import { useStackNavigation } from '@/navigation/stack';
-import { setExploreFilters, type StayDates } from '@/stores/explore';
+import { setExploreFilters } from '@/stores/explore';
 
 /** Returns a function that opens the Explore tab with a new search. */
 export function useSearchStays() {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { zEmailInput } from '@/api/generated/zod.gen';
 import { Button } from '@/components/Button';
-import { FieldError, FormLayout, FormTextField, useFormSubmit, useZodForm } from '@/components/form';
+import { FormLayout, FormTextField, SubmitMessages, useFormSubmit, useZodForm } from '@/components/form';
 
 import { type CodeSender, requestCode, type SentCode } from './request-code';
 
@@ -23,7 +23,7 @@ export function EmailForm({ header, label, sendCode, onCodeSent, children }: Ema
   // The button stays enabled offline, so that an unreachable server gives a message and a retry.
   const footer = (
     <>
-      <FieldError announce message={errorMessage} maxScale={1.3} />
+      <SubmitMessages errorMessage={errorMessage} />
       <Button label="Send code" busy={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { getErrorMessage } from '@/api';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
-import { showToast } from '@/components/overlay';
+import { showErrorToast, showToast } from '@/components/overlay';
 import { useTheme } from '@/theme';
 
 import { type CodeSender, requestCode, type SentCode } from './request-code';
@@ -29,7 +28,7 @@ export function ResendButton({ sentCode, sendCode }: { sentCode: SentCode; sendC
   const resend = useMutation({
     mutationFn: () => requestCode(sendCode, sentCode.email),
     onSuccess: () => showToast('Check your email for the latest code.', 'info'),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const remainingSeconds = useSecondsUntil((resend.data ?? sentCode).resendTime);
 

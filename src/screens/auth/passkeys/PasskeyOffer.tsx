@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { getSecurityOverviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FieldError, SubmitButton } from '@/components/form';
+import { SubmitButton, SubmitMessages } from '@/components/form';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/overlay';
@@ -28,7 +28,7 @@ export function PasskeyOffer() {
 
   const footer = (
     <Column gap="xs">
-      <FieldError announce message={errorMessage} maxScale={1.3} />
+      <SubmitMessages errorMessage={errorMessage} />
       <SubmitButton icon="finger-print" label="Add a passkey" busy={isAdding} onPress={addPasskey} />
       <Button variant="text" label="Not now" onPress={dismissPasskeyOffer} />
     </Column>

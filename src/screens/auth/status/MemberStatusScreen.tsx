@@ -1,3 +1,4 @@
+import { AccountLinks } from '@/components/AccountLinks';
 import { Header } from '@/components/Header';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
@@ -5,7 +6,6 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { refreshViewer, useViewer } from '@/stores/session';
 import { useTheme } from '@/theme';
 
-import { AccountLinks } from './AccountLinks';
 import { AdminContact } from './AdminContact';
 import { ApplicationForm } from './ApplicationForm';
 import { PendingStatus } from './PendingStatus';

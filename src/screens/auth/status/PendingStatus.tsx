@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api';
 import { getViewer } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,14 +7,15 @@ import { SubmitButton } from '@/components/form';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
-import { showToast } from '@/components/overlay';
+import { showErrorToast, showToast } from '@/components/overlay';
 import { formatTimeAgo } from '@/lib/format';
+import { useStackNavigation } from '@/navigation/stack';
 import { setViewer, useViewer } from '@/stores/session';
 
 import { StatusCard } from './StatusCard';
 
 export function PendingStatus({ appliedAt }: { appliedAt: string }) {
-  const { navigate } = useNavigation();
+  const { navigate } = useStackNavigation();
   const { id, name, organization, applicationReason } = useViewer();
   const statusCheck = useMutation({
     mutationFn: () => getViewer(),
@@ -24,7 +23,7 @@ export function PendingStatus({ appliedAt }: { appliedAt: string }) {
       setViewer(viewer);
       if (viewer.status === 'pending') showToast('No decision yet. We’ll email you.', 'info');
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

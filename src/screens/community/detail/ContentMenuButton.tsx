@@ -1,7 +1,8 @@
-import { getErrorMessage, invalidateTags } from '@/api';
+import { invalidateTags } from '@/api';
 import type { Post, Reply } from '@/api/generated';
 import { IconButton, type IconButtonProps } from '@/components/IconButton';
-import { confirmAction, showActionSheet, showToast } from '@/components/overlay';
+import { showActionSheet } from '@/components/overlay';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { capitalizeFirstLetter } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
@@ -27,23 +28,20 @@ export function ContentMenuButton({
   const navigation = useStackNavigation();
   const isOwn = content.author.id === useViewer().id;
   const openReport = () => navigation.navigate('Report', { targetType: type, targetId: content.id });
+  const [runAction] = useConfirmedAction(() => invalidateTags('post'));
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: `Delete this ${type}?`,
-      message: deletionWarning,
-      confirmLabel: 'Delete',
-      cancelLabel: 'Keep it',
-      destructive: true,
+  function confirmDeletion() {
+    return runAction({
+      confirmation: {
+        title: `Delete this ${type}?`,
+        message: deletionWarning,
+        confirmLabel: 'Delete',
+        cancelLabel: 'Keep it',
+        destructive: true,
+      },
+      sendRequest: onDelete,
+      successMessage: `${capitalizeFirstLetter(type)} deleted.`,
     });
-    if (!isConfirmed) return;
-    try {
-      await onDelete();
-      showToast(`${capitalizeFirstLetter(type)} deleted.`);
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
-    await invalidateTags('post');
   }
 
   function showMenu() {

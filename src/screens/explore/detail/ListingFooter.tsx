@@ -2,7 +2,7 @@ import type { ListingSummary, UnavailableReason } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Footer, type FooterSummary } from '@/components/Footer';
 import { formatDateRange, formatNights } from '@/lib/format';
-import type { DateSelection } from '@/lib/range-selection';
+import { type DateSelection, toStayDates } from '@/lib/range-selection';
 import { useStackNavigation } from '@/navigation/stack';
 import { useExploreFilters } from '@/stores/explore';
 import { useViewer } from '@/stores/session';
@@ -50,8 +50,7 @@ export function ListingFooter({ listing, unavailableReason, selection }: Listing
     );
   }
 
-  const dates =
-    selection.start && selection.end ? { checkIn: selection.start, checkOut: selection.end } : undefined;
+  const dates = toStayDates(selection);
   const summary = dates
     ? {
         title: formatDateRange(dates.checkIn, dates.checkOut),

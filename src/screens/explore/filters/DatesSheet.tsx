@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
+import type { StayDates } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { RangeCalendar } from '@/components/calendar/RangeCalendar';
 import { Sheet } from '@/components/overlay';
-import type { DateSelection } from '@/lib/range-selection';
-import { updateExploreFilters, useExploreFilters, type StayDates } from '@/stores/explore';
+import { type DateSelection, toStayDates } from '@/lib/range-selection';
+import { updateExploreFilters, useExploreFilters } from '@/stores/explore';
 
 export function DatesSheet({ onClose }: { onClose: () => void }) {
   const appliedDates = useExploreFilters((filters) => filters.dates);
@@ -13,8 +14,7 @@ export function DatesSheet({ onClose }: { onClose: () => void }) {
     start: appliedDates?.checkIn,
     end: appliedDates?.checkOut,
   });
-  const selectedDates =
-    selection.start && selection.end ? { checkIn: selection.start, checkOut: selection.end } : undefined;
+  const selectedDates = toStayDates(selection);
 
   function applyDates(dates: StayDates | undefined) {
     updateExploreFilters({ dates });

@@ -1,21 +1,17 @@
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { confirmAction, showToast } from '@/components/overlay';
+import { showToast } from '@/components/overlay';
+import { useSettingsPrompt } from '@/hooks/use-settings-prompt';
 import type { Point } from '@/lib/geo';
 import { useAdapters } from '@/platform';
 
 export function LocateButton({ onLocate }: { onLocate: (position: Point) => void }) {
-  const { location, settings } = useAdapters();
-
-  async function offerSettings() {
-    const isConfirmed = await confirmAction({
-      title: 'Location is off for Porchlight',
-      message: 'Allow it in Settings to see the stays around you. Other members never see where you are.',
-      confirmLabel: 'Open Settings',
-    });
-    if (isConfirmed) await settings.openSettings();
-  }
+  const { location } = useAdapters();
+  const offerSettings = useSettingsPrompt({
+    title: 'Location is off for Porchlight',
+    message: 'Allow it in Settings to see the stays around you. Other members never see where you are.',
+  });
 
   async function locateDevice() {
     try {

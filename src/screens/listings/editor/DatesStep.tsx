@@ -72,7 +72,6 @@ export function DatesStep({ form }: StepProps) {
             {PRESET_MONTH_COUNTS.map((monthCount) => (
               <Chip
                 key={monthCount}
-
                 label={formatCount(monthCount, 'month')}
                 onPress={() => applyRange({ kind: 'open', start: today, end: addMonths(today, monthCount) })}
               />

@@ -1,16 +1,13 @@
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FieldError, SubmitButton } from '@/components/form';
+import { SubmitButton, SubmitMessages } from '@/components/form';
 import { Row } from '@/components/Layout';
 import { createStyles } from '@/theme';
 
 import { stepNames } from './steps';
 import type { ListingEditor } from './use-listing-editor';
-
-const MAX_FONT_SCALE = 1.3;
 
 type EditorFooterProps = { editor: ListingEditor };
 
@@ -19,12 +16,7 @@ export function EditorFooter({ editor }: EditorFooterProps) {
   return (
     <>
       {editor.isDraft && <StepProgress stepIndex={editor.stepIndex} />}
-      <FieldError announce message={editor.errorMessage} maxScale={MAX_FONT_SCALE} />
-      {unfinishedReason && (
-        <AppText variant="secondary" color="textMuted" align="center" maxScale={MAX_FONT_SCALE}>
-          {unfinishedReason}
-        </AppText>
-      )}
+      <SubmitMessages errorMessage={editor.errorMessage} disabledReason={unfinishedReason} />
       {editor.isDraft ? (
         <DraftButtons editor={editor} />
       ) : (

@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useStackNavigation } from '@/navigation/stack';
 
-import { MenuGroup } from '@/components/MenuGroup';
-import { MenuRow } from '@/components/MenuRow';
+import { MenuGroup } from './MenuGroup';
+import { MenuRow } from './MenuRow';
 import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
 import { useViewer } from '@/stores/session';
 
+/** What a member without access to the tabs can still do. */
 export function AccountLinks() {
-  const { navigate } = useNavigation();
+  const { navigate } = useStackNavigation();
   const { email } = useViewer();
   const signOut = useConfirmedSignOut();
 

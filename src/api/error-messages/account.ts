@@ -1,3 +1,0 @@
-import type { ErrorMessages } from './types';
-
-export const accountMessages = {} satisfies ErrorMessages;

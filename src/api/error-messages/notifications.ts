@@ -1,3 +1,0 @@
-import type { ErrorMessages } from './types';
-
-export const notificationsMessages = {} satisfies ErrorMessages;
