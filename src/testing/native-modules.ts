@@ -22,5 +22,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// FlashList times its first render in an animation frame, and so updates its state outside `act`.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad');
+
 // The preset's mock returns undefined for every ID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
@@ -20,6 +21,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// An icon that mounts before its font has loaded updates its state outside `act`.
+beforeAll(() => Ionicons.loadFont());
 
 beforeEach(async () => {
   apiMock.reset();
