@@ -1,4 +1,4 @@
-export { type ApiError, type ApiErrorCode, hasErrorCode, toApiError } from './api-error';
+export { hasErrorCode, toApiError } from './api-error';
 export { buildApiUrl, buildAuthHeaders } from './client';
 export { useIsInForeground, useIsOnline } from './connectivity';
 export { getErrorMessage } from './error-messages';

@@ -1,14 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MS = 150;
-
-export function useDebouncedValue<Value>(value: Value) {
+export function useDebouncedValue<Value>(value: Value, delayMs = 150) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), DELAY_MS);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value]);
+  }, [value, delayMs]);
 
   return debouncedValue;
 }

@@ -8,7 +8,7 @@ export type CalendarEvent = { title: string; location?: string; notes?: string }
 );
 
 /** Android does not report whether the event was saved, so its result is always `closed`. */
-export type CalendarResult = 'saved' | 'closed' | 'denied';
+type CalendarResult = 'saved' | 'closed' | 'denied';
 
 export interface CalendarAdapter {
   /** Opens the system's event form with these values. The app never reads the calendar. */

@@ -29,7 +29,7 @@ const lightColors = {
   errorText: '#B91C1C',
 };
 
-export type Palette = typeof lightColors;
+type Palette = typeof lightColors;
 export type ColorName = keyof Palette;
 
 const darkColors: Palette = {

@@ -1,7 +1,7 @@
 import type { PictureName } from '../artwork';
 import type { MemberHandle } from './members';
 
-export interface SeedAvailabilityRange {
+interface SeedAvailabilityRange {
   kind: 'open' | 'blocked';
   /** The first night, in days from today. */
   startDay: number;

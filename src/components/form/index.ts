@@ -11,7 +11,6 @@ export { Stepper } from './Stepper';
 export { SubmitButton } from './SubmitButton';
 export { SubmitMessages } from './SubmitMessages';
 export { SwitchRow } from './SwitchRow';
-export { TextField } from './TextField';
 export { useFormField } from './use-form-field';
 export { useFormSubmit } from './use-form-submit';
 export { useZodForm, type ZodForm } from './use-zod-form';

@@ -2,7 +2,7 @@ import type { PrivacyInput } from '@/api/generated';
 import { SwitchRow } from '@/components/form';
 import { MenuGroup } from '@/components/MenuGroup';
 
-export type PrivacySettings = Required<PrivacyInput>;
+type PrivacySettings = Required<PrivacyInput>;
 
 type PrivacySwitchesProps = {
   title: string;
