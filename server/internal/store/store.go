@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
@@ -34,7 +33,7 @@ func Open(ctx context.Context, databaseURL string, timeSource clock.Clock) (*Sto
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
-	poolConfig.AfterConnect = scanTimesInUTC
+	poolConfig.AfterConnect = configureConnection
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
@@ -55,13 +54,4 @@ func Open(ctx context.Context, databaseURL string, timeSource clock.Clock) (*Sto
 // Close closes the pool's connections.
 func (s *Store) Close() {
 	s.Pool.Close()
-}
-
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
