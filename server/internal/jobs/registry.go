@@ -11,7 +11,18 @@ import (
 	"github.com/riverqueue/river"
 )
 
-const maxConcurrentJobs = 8
+// PushQueue keeps pushes from waiting behind slow jobs, such as email.
+const PushQueue = "push"
+
+const (
+	maxConcurrentJobs = 8
+	// River fills a queue's free workers ten times a second, so this allows 640 pushes a second.
+	maxConcurrentPushes = 64
+	// By default, the jobs of a killed replica would wait an hour.
+	stuckJobTimeout = 2 * river.JobTimeoutDefault
+	// Jobs still running after this long are cancelled and queued again, within the shutdown timeout.
+	softStopTimeout = 10 * time.Second
+)
 
 // PeriodicJob is work that runs at start-up and then at an interval. A missed run is not made up,
 // so Run must be idempotent and must process everything overdue.
@@ -56,9 +67,14 @@ func (r *Registry) AddPeriodicJob(name string, interval time.Duration, run func(
 // BuildConfig returns the configuration of a River client that works and schedules these jobs.
 func (r *Registry) BuildConfig(logger *slog.Logger) *river.Config {
 	config := &river.Config{
-		Logger:  logger,
-		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers: r.Workers,
+		Logger: logger,
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: maxConcurrentJobs},
+			PushQueue:          {MaxWorkers: maxConcurrentPushes},
+		},
+		RescueStuckJobsAfter: stuckJobTimeout,
+		SoftStopTimeout:      softStopTimeout,
+		Workers:              r.Workers,
 	}
 	for _, job := range r.PeriodicJobs {
 		config.PeriodicJobs = append(config.PeriodicJobs, river.NewPeriodicJob(

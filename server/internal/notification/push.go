@@ -4,10 +4,12 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
 	"porchlight/internal/db"
+	"porchlight/internal/jobs"
 	"porchlight/internal/store"
 )
 
@@ -18,12 +20,18 @@ type pushNotificationArgs struct {
 
 func (pushNotificationArgs) Kind() string { return "push_notification" }
 
+func (pushNotificationArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: jobs.PushQueue}
+}
+
 type pushMessageArgs struct {
 	MemberID  uuid.UUID `json:"memberId"`
 	MessageID uuid.UUID `json:"messageId"`
 }
 
 func (pushMessageArgs) Kind() string { return "push_message" }
+
+func (pushMessageArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: jobs.PushQueue} }
 
 // QueueMessagePush queues the push for a chat message, which has no notification row.
 func QueueMessagePush(ctx context.Context, tx *store.Tx, recipientID, messageID uuid.UUID) error {

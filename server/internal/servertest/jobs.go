@@ -6,6 +6,8 @@ import (
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 	"github.com/stretchr/testify/require"
+
+	"porchlight/internal/jobs"
 )
 
 const (
@@ -29,7 +31,7 @@ func (a *App) RunQueuedJobs() {
 		FetchPollInterval: pollInterval,
 		Logger:            a.newLogger(),
 		PollOnly:          true,
-		Queues:            map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: 1}},
+		Queues:            map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: 1}, jobs.PushQueue: {MaxWorkers: 1}},
 		TestOnly:          true,
 		Workers:           a.server.Jobs.Workers,
 	})
