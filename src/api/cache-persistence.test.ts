@@ -27,6 +27,7 @@ async function failViewerRefetch() {
 beforeAll(() => jest.useFakeTimers());
 
 beforeEach(() => {
+  setSessionToken('secret-token');
   stopPersisting = persistCacheChanges();
 });
 
@@ -58,6 +59,15 @@ test('a query with persist set to false is not stored', async () => {
   expect(queryClient.getQueryData(['address'])).toBeUndefined();
 });
 
+test('nothing is stored after the session has ended', async () => {
+  setSessionToken(undefined);
+  queryClient.setQueryData(['feed'], 'posts');
+
+  await restartApp();
+
+  expect(queryClient.getQueryData(['feed'])).toBeUndefined();
+});
+
 test('the oldest query is dropped when the cache exceeds its size limit', async () => {
   queryClient.setQueryData(['older'], 'x'.repeat(800_000), { updatedAt: Date.now() - 1 });
   queryClient.setQueryData(['newer'], 'x'.repeat(800_000));
@@ -76,7 +86,6 @@ test('data is restored after its refetch failed', async () => {
 });
 
 test('the token of a failed request is not stored', async () => {
-  setSessionToken('secret-token');
   await failViewerRefetch();
 
   await restartApp();

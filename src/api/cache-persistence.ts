@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+
+import { getSessionToken } from '@/stores/session/token';
 
 import { queryClient } from './query-client';
 import { MAX_AGE_MS, serializeCache } from './serialize-cache';
@@ -20,13 +23,16 @@ export function restoreCache(): Promise<void> {
   return persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
 }
 
+/** Clearing the cache reports each removal, so without the session check it would store the remainder. */
+function shouldStoreQuery(query: Query): boolean {
+  return getSessionToken() !== undefined && query.state.data !== undefined && query.meta?.persist !== false;
+}
+
 /** Stores the cache after each change. Returns the unsubscribe function. */
 export function persistCacheChanges(): () => void {
   return persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldStoreQuery },
   });
 }
 
