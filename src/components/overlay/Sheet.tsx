@@ -19,24 +19,38 @@ type SheetProps = {
   footer?: ReactNode;
   /** Fills the screen, and leaves padding and scrolling to the children. Use it for a list. */
   fullHeight?: boolean;
+  /** Keeps the sheet open while its request runs, so that a failure can be shown in it. */
+  busy?: boolean;
   children: ReactNode;
 };
 
 /** A bottom sheet. Its children are mounted only while it is visible. */
-export function Sheet({ visible, title, onClose, footer, fullHeight = false, children }: SheetProps) {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  footer,
+  fullHeight = false,
+  busy = false,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
+  function closeSheet() {
+    if (!busy) onClose();
+  }
+
   return (
-    <ScreenModal aria-label={title} onRequestClose={onClose}>
+    <ScreenModal aria-label={title} onRequestClose={closeSheet}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-        <SheetPanel fullHeight={fullHeight} onClose={onClose}>
+        <SheetPanel fullHeight={fullHeight} onClose={closeSheet}>
           <Row gap="md" style={styles.header}>
             <AppText role="heading" variant="section" maxScale={1.4} style={styles.fill}>
               {title}
             </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={closeSheet} />
           </Row>
           {fullHeight ? (
             <View style={styles.fill}>{children}</View>

@@ -47,10 +47,11 @@ export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps
     <Sheet
       visible
       title="Delete this listing?"
+      busy={deletion.isPending}
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="outline" label="Keep it" onPress={onClose} />
+          <Button variant="outline" label="Keep it" disabled={deletion.isPending} onPress={onClose} />
           <SubmitButton
             variant="dangerFilled"
             label="Delete"

@@ -73,6 +73,7 @@ export function DecisionSheet({ request, decision, visible, onClose }: DecisionS
     <Sheet
       visible={visible}
       title={title}
+      busy={isSubmitting}
       onClose={onClose}
       footer={
         <>

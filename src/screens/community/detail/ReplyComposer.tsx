@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { invalidateTags, useIsOnline } from '@/api';
-import { createReply } from '@/api/generated';
+import { createReplyMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { zReplyText } from '@/api/generated/zod.gen';
 import { MessageComposer } from '@/components/MessageComposer';
 import { useClientId } from '@/hooks/use-client-id';
@@ -11,10 +12,12 @@ export function ReplyComposer({ postId, onSent }: { postId: string; onSent: () =
   const isOnline = useIsOnline();
   const { clientId, renewClientId } = useClientId();
   const [hasDraft, setHasDraft] = useState(false);
-  useDiscardGuard(hasDraft);
+  // The composer empties when it sends, and restores the text if that fails.
+  const creation = useMutation(createReplyMutation());
+  const { runSave } = useDiscardGuard(hasDraft || creation.isPending);
 
   async function sendReply(text: string) {
-    await createReply({ path: { postId }, body: { clientId, text } });
+    await runSave(() => creation.mutateAsync({ path: { postId }, body: { clientId, text } }));
     renewClientId();
     await invalidateTags('post');
     onSent();
