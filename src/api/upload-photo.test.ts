@@ -2,7 +2,7 @@ import { apiMock } from '@/testing';
 
 import { uploadPhoto } from './upload-photo';
 
-it('sends a file descriptor unchanged as the file field of a form', async () => {
+test('sends a file descriptor unchanged as the file field of a form', async () => {
   const descriptor = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
   const append = jest.spyOn(FormData.prototype, 'append');
   apiMock.onPost('/media').reply(201, { key: 'key-1' });

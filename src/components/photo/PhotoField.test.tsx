@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { usePhotoList } from '@/hooks/use-photo-list';
-import { apiMock, buildErrorBody, renderScreen } from '@/testing';
+import { apiMock, buildErrorBody, pressButton, renderScreen } from '@/testing';
 
 import { AppText } from '../AppText';
 import { PhotoField } from './PhotoField';
@@ -18,11 +18,7 @@ function renderField(initialKeys: string[] = []) {
   });
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-it('appends the key of an uploaded photo', async () => {
+test('appends the key of an uploaded photo', async () => {
   apiMock.onPost('/media').reply(201, { key: 'b' });
   renderField(['a']);
 
@@ -31,7 +27,7 @@ it('appends the key of an uploaded photo', async () => {
   expect(await screen.findByText('Keys: [a,b]')).toBeOnTheScreen();
 });
 
-it('limits the picker to the remaining count', async () => {
+test('limits the picker to the remaining count', async () => {
   apiMock.onPost('/media').reply(201, { key: 'b' });
   const { adapters } = renderField(['a']);
 
@@ -40,13 +36,13 @@ it('limits the picker to the remaining count', async () => {
   expect(adapters.photos.pickPhotos).toHaveBeenCalledWith(2);
 });
 
-it('offers no more photos at the limit', () => {
+test('offers no more photos at the limit', () => {
   renderField(['a', 'b', 'c']);
 
   expect(screen.queryByRole('button', { name: 'Add photos' })).not.toBeOnTheScreen();
 });
 
-it('is unfinished during an upload', async () => {
+test('is unfinished during an upload', async () => {
   apiMock.onPost('/media').reply(() => new Promise(() => {}));
   renderField();
 
@@ -55,7 +51,7 @@ it('is unfinished during an upload', async () => {
   expect(await screen.findByText('You can save once the upload has finished.')).toBeOnTheScreen();
 });
 
-it('aborts the upload of a removed photo', async () => {
+test('aborts the upload of a removed photo', async () => {
   apiMock.onPost('/media').reply(() => new Promise(() => {}));
   renderField();
   await pressButton('Add photos');
@@ -66,7 +62,7 @@ it('aborts the upload of a removed photo', async () => {
   expect(apiMock.history.post[0]?.signal?.aborted).toBe(true);
 });
 
-it('uploads a failed photo again on Retry', async () => {
+test('uploads a failed photo again on Retry', async () => {
   apiMock.onPost('/media').replyOnce(503, buildErrorBody('blob_store_unavailable'));
   apiMock.onPost('/media').replyOnce(201, { key: 'a' });
   renderField();
@@ -77,7 +73,7 @@ it('uploads a failed photo again on Retry', async () => {
   expect(await screen.findByText('Keys: [a]')).toBeOnTheScreen();
 });
 
-it('explains a photo that cannot be decoded', async () => {
+test('explains a photo that cannot be decoded', async () => {
   const { adapters } = renderField();
   jest.mocked(adapters.photos.compressPhoto).mockRejectedValue(new Error('decoding failed'));
 
@@ -86,7 +82,7 @@ it('explains a photo that cannot be decoded', async () => {
   expect(await screen.findByText(/couldn’t be opened/)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Photo 3 of 3', 'Make cover photo', 'c,a,b'],
   ['Photo 3 of 3', 'Move earlier', 'a,c,b'],
   ['Photo 1 of 3, cover', 'Move later', 'b,a,c'],
@@ -100,7 +96,7 @@ it.each([
   expect(await screen.findByText(`Keys: [${expectedKeys}]`)).toBeOnTheScreen();
 });
 
-it('links to Settings when library access is denied', async () => {
+test('links to Settings when library access is denied', async () => {
   const { adapters } = renderField();
   jest.mocked(adapters.photos.pickPhotos).mockResolvedValue({ isAccessDenied: true, uris: [] });
   await pressButton('Add photos');
@@ -110,7 +106,7 @@ it('links to Settings when library access is denied', async () => {
   expect(adapters.settings.openSettings).toHaveBeenCalled();
 });
 
-it('aborts its uploads when the form closes', async () => {
+test('aborts its uploads when the form closes', async () => {
   apiMock.onPost('/media').reply(() => new Promise(() => {}));
   const { unmount } = renderField();
   await pressButton('Add photos');

@@ -7,6 +7,7 @@ import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { showActionSheet } from '../overlay';
+import { describePhoto } from './PhotoCounter';
 import { PhotoPreview } from './PhotoPreview';
 
 export const DRAG_DELAY_MS = 250;
@@ -16,7 +17,7 @@ type PhotoFieldTileProps = { photos: PhotoList; item: PhotoItem; index: number; 
 export function PhotoFieldTile({ photos, item, index, hasCover }: PhotoFieldTileProps) {
   const styles = useStyles();
   const position = index + 1;
-  const title = `Photo ${position} of ${photos.items.length}`;
+  const title = describePhoto(index, photos.items.length);
   const isCover = hasCover && index === 0;
 
   /** The alternative to dragging. */

@@ -9,7 +9,7 @@ const tappedNotification = { data: { path: '/requests/1' } };
 
 beforeEach(() => notifee.getInitialNotification.mockResolvedValue(null));
 
-it('opens the notification that launched the app once a handler exists', async () => {
+test('opens the notification that launched the app once a handler exists', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification: tappedNotification });
   const notifications = createNotifications();
   await notifee.getInitialNotification();
@@ -21,7 +21,7 @@ it('opens the notification that launched the app once a handler exists', async (
   expect(handler.mock.calls).toEqual([['/requests/1']]);
 });
 
-it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+test.each(['onForegroundEvent', 'onBackgroundEvent'])(
   'opens a notification pressed in %s',
   async (listenerName) => {
     const handler = jest.fn();
@@ -34,7 +34,7 @@ it.each(['onForegroundEvent', 'onBackgroundEvent'])(
   },
 );
 
-it('reports a denial only after the member has been asked', async () => {
+test('reports a denial only after the member has been asked', async () => {
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
   const notifications = createNotifications();
   expect(await notifications.getPermission()).toBe('undetermined');
@@ -44,7 +44,7 @@ it('reports a denial only after the member has been asked', async () => {
   expect(await notifications.getPermission()).toBe('denied');
 });
 
-it('displays markup in a message as text', async () => {
+test('displays markup in a message as text', async () => {
   await createNotifications().displayNotification({ id: '1', title: 'Inês', body: '<b>', path: '/chat/2' });
 
   const expectedBody = Platform.OS === 'android' ? '&lt;b&gt;' : '<b>';

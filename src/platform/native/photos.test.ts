@@ -37,19 +37,19 @@ function mockImage(width: number, height: number, fullQualityByteCount = 500_000
 }
 
 describe('pickPhotos', () => {
-  it('reports denied access', async () => {
+  test('reports denied access', async () => {
     mockLibrary(false, ['file:///a.jpg']);
 
     expect(await photos.pickPhotos(3)).toEqual({ isAccessDenied: true, uris: [] });
   });
 
-  it('returns no URI when the member cancels', async () => {
+  test('returns no URI when the member cancels', async () => {
     mockLibrary(true);
 
     expect(await photos.pickPhotos(3)).toEqual({ isAccessDenied: false, uris: [] });
   });
 
-  it('keeps to maxCount when the picker ignores it', async () => {
+  test('keeps to maxCount when the picker ignores it', async () => {
     mockLibrary(true, ['file:///a.jpg', 'file:///b.jpg', 'file:///c.jpg']);
 
     expect((await photos.pickPhotos(2)).uris).toEqual(['file:///a.jpg', 'file:///b.jpg']);
@@ -57,7 +57,7 @@ describe('pickPhotos', () => {
 });
 
 describe('compressPhoto', () => {
-  it.each([
+  test.each([
     ['landscape', 4032, 3024, [[{ width: 2048 }]]],
     ['portrait', 3024, 4032, [[{ height: 2048 }]]],
     ['small', 1200, 900, []],
@@ -69,7 +69,7 @@ describe('compressPhoto', () => {
     expect(context.resize.mock.calls).toEqual(expectedCalls);
   });
 
-  it('converts HEIC to a JPEG descriptor for FormData', async () => {
+  test('converts HEIC to a JPEG descriptor for FormData', async () => {
     mockImage(1200, 900);
 
     expect(await photos.compressPhoto('file:///photo.heic')).toMatchObject({
@@ -79,7 +79,7 @@ describe('compressPhoto', () => {
     });
   });
 
-  it('uses the highest quality that fits 1 MB', async () => {
+  test('uses the highest quality that fits 1 MB', async () => {
     mockImage(2048, 1536, 1_600_000);
 
     expect(await photos.compressPhoto('file:///photo.jpg')).toMatchObject({ uri: 'file:///cache/0.55.jpeg' });

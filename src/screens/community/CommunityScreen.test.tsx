@@ -5,7 +5,7 @@ import { buildEvent, buildPost } from '@/testing/post-builders';
 
 import { CommunityScreen } from './CommunityScreen';
 
-it('opens a post from its card', async () => {
+test('opens a post from its card', async () => {
   apiMock.onGet('/posts').reply(200, { items: [buildPost()] });
   const { onNavigate } = renderScreen(CommunityScreen);
 
@@ -14,7 +14,7 @@ it('opens a post from its card', async () => {
   expect(onNavigate).toHaveBeenCalledWith('PostDetail', { postId: 'post-id' });
 });
 
-it('offers to create the selected kind when there is none', async () => {
+test('offers to create the selected kind when there is none', async () => {
   apiMock.onGet('/posts').reply(200, { items: [buildPost()] });
   apiMock.onGet('/posts?kind=event').reply(200, { items: [] });
   const { onNavigate } = renderScreen(CommunityScreen);
@@ -25,7 +25,7 @@ it('offers to create the selected kind when there is none', async () => {
   expect(onNavigate).toHaveBeenCalledWith('PostComposer', { kind: 'event' });
 });
 
-it('counts the viewer as going before the server answers', async () => {
+test('counts the viewer as going before the server answers', async () => {
   apiMock.onGet('/posts').reply(200, { items: [buildEvent({ attendeeCount: 2 })] });
   apiMock.onPut('/posts/post-id/attendance').reply(() => new Promise(() => {}));
   renderScreen(CommunityScreen);
@@ -35,7 +35,7 @@ it('counts the viewer as going before the server answers', async () => {
   expect(await screen.findByText(/3 going/)).toBeOnTheScreen();
 });
 
-it('reverts attendance that could not be saved', async () => {
+test('reverts attendance that could not be saved', async () => {
   apiMock.onGet('/posts').reply(200, { items: [buildEvent()] });
   apiMock.onPut('/posts/post-id/attendance').networkError();
   renderScreen(CommunityScreen);
@@ -46,7 +46,7 @@ it('reverts attendance that could not be saved', async () => {
   await waitFor(() => expect(screen.getByRole('checkbox', { name: 'I’m going' })).not.toBeChecked());
 });
 
-it('offers no attendance for an event that has ended', async () => {
+test('offers no attendance for an event that has ended', async () => {
   apiMock.onGet('/posts').reply(200, { items: [buildEvent({ ended: true })] });
   renderScreen(CommunityScreen);
 

@@ -3,7 +3,7 @@ import { buildEvent } from '@/testing/post-builders';
 import { formatEventTime, getEventStayDates } from './event-time';
 
 describe('formatEventTime', () => {
-  it.each([
+  test.each([
     ['no end', undefined, 'Fri, Jul 10, 2099, 19:00 Berlin time'],
     ['an end on the same day', '2099-07-10T22:30', 'Fri, Jul 10, 2099, 19:00–22:30 Berlin time'],
     [
@@ -17,14 +17,14 @@ describe('formatEventTime', () => {
 });
 
 describe('getEventStayDates', () => {
-  it('covers the night of a one-day event', () => {
+  test('covers the night of a one-day event', () => {
     expect(getEventStayDates(buildEvent(), '2099-01-01')).toEqual({
       checkIn: '2099-07-10',
       checkOut: '2099-07-11',
     });
   });
 
-  it('leaves out the days that have passed', () => {
+  test('leaves out the days that have passed', () => {
     const event = buildEvent({ eventEndLocal: '2099-07-13T17:00' });
 
     expect(getEventStayDates(event, '2099-07-12')).toEqual({ checkIn: '2099-07-12', checkOut: '2099-07-14' });

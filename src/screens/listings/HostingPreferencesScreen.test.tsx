@@ -13,7 +13,7 @@ beforeEach(() => {
   apiMock.onGet(PATH).reply(200, preferences);
 });
 
-it('saves the edited preferences', async () => {
+test('saves the edited preferences', async () => {
   apiMock.onPut(PATH).reply(({ data }) => [200, JSON.parse(data)]);
   const { getRouteName } = renderScreen(HostingPreferencesScreen);
 
@@ -25,13 +25,13 @@ it('saves the edited preferences', async () => {
   expect(getRequestBodies('put', PATH)).toEqual([{ ...preferences, maxNights: 15, note: 'Weekends only.' }]);
 });
 
-it('keeps the notice from going below zero', async () => {
+test('keeps the notice from going below zero', async () => {
   renderScreen(HostingPreferencesScreen);
 
   expect(await screen.findByRole('button', { name: 'Decrease notice' })).toBeDisabled();
 });
 
-it('replaces stale cached values with the fetched ones', async () => {
+test('replaces stale cached values with the fetched ones', async () => {
   queryClient.setQueryData(
     getHostingPreferencesOptions().queryKey,
     { ...preferences, maxNights: 3 },

@@ -4,7 +4,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api';
 import type { OwnListing } from '@/api/generated';
 import type { MapViewProps } from '@/platform/map';
-import { apiMock, getRequestBodies, renderScreen } from '@/testing';
+import { apiMock, getRequestBodies, pressButton, renderScreen } from '@/testing';
 
 import type { StepName } from './editor/steps';
 import { ListingEditorScreen } from './ListingEditorScreen';
@@ -49,10 +49,6 @@ async function renderSavedListing(
   return result;
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function saveChanges() {
   await pressButton('Save changes');
   await screen.findByText('Changes saved');
@@ -60,7 +56,7 @@ async function saveChanges() {
 }
 
 describe('a draft', () => {
-  it('is saved with only a title', async () => {
+  test('is saved with only a title', async () => {
     apiMock.onPost('/listings').reply(201, { ...listing, status: 'draft', place: undefined });
     const { getRouteName } = renderScreen(ListingEditorScreen);
 
@@ -71,7 +67,7 @@ describe('a draft', () => {
     expect(getRequestBodies('post', '/listings')).toMatchObject([{ title: 'Blue attic', publish: false }]);
   });
 
-  it('repeats the same clientId after a failure', async () => {
+  test('repeats the same clientId after a failure', async () => {
     apiMock.onPost('/listings').networkError();
     renderScreen(ListingEditorScreen);
     await userEvent.paste(screen.getByLabelText('Title'), 'Blue attic');
@@ -85,7 +81,7 @@ describe('a draft', () => {
     await waitFor(() => expect(getRequestBodies('post', '/listings')).toEqual([firstBody, firstBody]));
   });
 
-  it('shows every error of a step on Next', async () => {
+  test('shows every error of a step on Next', async () => {
     renderScreen(ListingEditorScreen);
 
     await pressButton('Next');
@@ -94,7 +90,7 @@ describe('a draft', () => {
     expect(screen.getByText('Add at least one photo.')).toBeOnTheScreen();
   });
 
-  it('cannot be saved while a photo has failed', async () => {
+  test('cannot be saved while a photo has failed', async () => {
     apiMock.onPost('/media').networkError();
     renderScreen(ListingEditorScreen);
 
@@ -104,7 +100,7 @@ describe('a draft', () => {
     expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
   });
 
-  it('opens the first incomplete step on Publish', async () => {
+  test('opens the first incomplete step on Publish', async () => {
     await renderSavedListing({ ...listing, status: 'draft', rules: '', address: '' }, 'dates');
 
     await pressButton('Publish');
@@ -112,7 +108,7 @@ describe('a draft', () => {
     expect(await screen.findByText(/Add your house rules/)).toBeOnTheScreen();
   });
 
-  it('returns to the previous step on Back', async () => {
+  test('returns to the previous step on Back', async () => {
     await renderSavedListing({ ...listing, status: 'draft' }, 'location');
 
     await pressButton('Back');
@@ -122,7 +118,7 @@ describe('a draft', () => {
 });
 
 describe('a published listing', () => {
-  it('keeps the fields of steps that were not opened', async () => {
+  test('keeps the fields of steps that were not opened', async () => {
     const { address, arrivalInstructions, availability, checkInTime, lat, lng, photoKeys } = listing;
     await renderSavedListing(listing, 'details');
 
@@ -137,7 +133,7 @@ describe('a published listing', () => {
     });
   });
 
-  it('omits a cleared check-in time', async () => {
+  test('omits a cleared check-in time', async () => {
     await renderSavedListing(listing, 'location');
 
     await pressButton('Clear check-in time');
@@ -145,7 +141,7 @@ describe('a published listing', () => {
     expect(await saveChanges()).not.toHaveProperty('checkInTime');
   });
 
-  it('sends a pin dragged to longitude 200 as -160', async () => {
+  test('sends a pin dragged to longitude 200 as -160', async () => {
     const View = jest.fn((_props: MapViewProps) => null);
     await renderSavedListing(listing, 'location', { adapters: { map: { isAvailable: true, View } } });
 
@@ -154,13 +150,13 @@ describe('a published listing', () => {
     expect(await saveChanges()).toMatchObject({ lat: 21, lng: -160 });
   });
 
-  it('warns a member whose city is hidden', async () => {
+  test('warns a member whose city is hidden', async () => {
     await renderSavedListing(listing, 'location', { viewer: { showLocation: false } });
 
     expect(screen.getByText(/Your profile hides your city/)).toBeOnTheScreen();
   });
 
-  it('asks before discarding a change to the photos', async () => {
+  test('asks before discarding a change to the photos', async () => {
     await renderSavedListing(listing, 'photos');
     await pressButton('Remove photo 1');
 
@@ -169,7 +165,7 @@ describe('a published listing', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('cannot be saved offline', async () => {
+  test('cannot be saved offline', async () => {
     await renderSavedListing(listing, 'details');
 
     await act(async () => onlineManager.setOnline(false));
@@ -177,7 +173,7 @@ describe('a published listing', () => {
     expect(screen.getByRole('button', { name: 'You’re offline' })).toBeDisabled();
   });
 
-  it('keeps its address out of the persisted cache', async () => {
+  test('keeps its address out of the persisted cache', async () => {
     await renderSavedListing(listing, 'details');
 
     const queriesWithAddress = queryClient

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { OwnListingSummary, StayRequestSummary } from '@/api/generated';
-import { apiMock, buildMemberSummary, renderScreen } from '@/testing';
+import { apiMock, buildMemberSummary, pressButton, renderScreen } from '@/testing';
 
 import { MyListingsScreen } from './MyListingsScreen';
 
@@ -34,10 +34,6 @@ function mockListings(items: OwnListingSummary[], acceptingGuests = true) {
     .reply(200, { acceptingGuests, maxNights: 14, minNoticeDays: 1, note: '' });
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openDeletionSheet(requests: StayRequestSummary[]) {
   mockListings([listing]);
   apiMock.onGet('/listings/1/deletion-preview').reply(200, { requests });
@@ -46,7 +42,7 @@ async function openDeletionSheet(requests: StayRequestSummary[]) {
   await pressButton('Delete listing');
 }
 
-it('offers the editor to a member without listings', async () => {
+test('offers the editor to a member without listings', async () => {
   mockListings([]);
   const { onNavigate } = renderScreen(MyListingsScreen);
 
@@ -55,14 +51,14 @@ it('offers the editor to a member without listings', async () => {
   expect(onNavigate).toHaveBeenCalledWith('ListingEditor', undefined);
 });
 
-it('warns a host who is not accepting guests', async () => {
+test('warns a host who is not accepting guests', async () => {
   mockListings([listing], false);
   renderScreen(MyListingsScreen);
 
   expect(await screen.findByText(/You’re not accepting guests/)).toBeOnTheScreen();
 });
 
-it('shows the new status after pausing', async () => {
+test('shows the new status after pausing', async () => {
   mockListings([listing]);
   apiMock.onPost('/listings/1/pause').reply(204);
   renderScreen(MyListingsScreen);
@@ -74,7 +70,7 @@ it('shows the new status after pausing', async () => {
   expect(await screen.findByText('Paused')).toBeOnTheScreen();
 });
 
-it('offers no editing of a removed listing', async () => {
+test('offers no editing of a removed listing', async () => {
   mockListings([{ ...listing, status: 'removed' }]);
   renderScreen(MyListingsScreen);
 
@@ -83,13 +79,13 @@ it('offers no editing of a removed listing', async () => {
   expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
 });
 
-it('names the guests whose stays a deletion cancels', async () => {
+test('names the guests whose stays a deletion cancels', async () => {
   await openDeletionSheet([stay]);
 
   expect(await screen.findByText('Daniel Kim')).toBeOnTheScreen();
 });
 
-it('disables deletion during a stay', async () => {
+test('disables deletion during a stay', async () => {
   await openDeletionSheet([{ ...stay, inProgress: true }]);
 
   await screen.findByText(/A guest is staying now/);
@@ -97,7 +93,7 @@ it('disables deletion during a stay', async () => {
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
 
-it('drops a deleted listing from the list', async () => {
+test('drops a deleted listing from the list', async () => {
   await openDeletionSheet([]);
   apiMock.onDelete('/listings/1').reply(204);
   mockListings([]);

@@ -13,7 +13,7 @@ function renderSettings(permission = 'granted') {
   return renderScreen(NotificationSettingsScreen, { adapters: { notifications } });
 }
 
-it('saves a category that is turned off', async () => {
+test('saves a category that is turned off', async () => {
   apiMock.onPut(PATH).reply(204);
   renderSettings();
 
@@ -22,7 +22,7 @@ it('saves a category that is turned off', async () => {
   await waitFor(() => expect(getRequestBodies('put', PATH)).toEqual([{ ...allEnabled, messages: false }]));
 });
 
-it('reverts a change that was not saved', async () => {
+test('reverts a change that was not saved', async () => {
   apiMock.onPut(PATH).networkError();
   renderSettings();
 
@@ -32,7 +32,7 @@ it('reverts a change that was not saved', async () => {
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Messages' })).toBeChecked());
 });
 
-it('asks for permission only when the member chooses to', async () => {
+test('asks for permission only when the member chooses to', async () => {
   const { adapters } = renderSettings('undetermined');
   const button = await screen.findByRole('button', { name: 'Turn on notifications' });
   expect(adapters.notifications.requestPermission).not.toHaveBeenCalled();
@@ -42,7 +42,7 @@ it('asks for permission only when the member chooses to', async () => {
   expect(adapters.notifications.requestPermission).toHaveBeenCalled();
 });
 
-it('links to Settings when permission is denied', async () => {
+test('links to Settings when permission is denied', async () => {
   const { adapters } = renderSettings('denied');
 
   await userEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));

@@ -33,7 +33,7 @@ async function connectDevice() {
 
 beforeEach(() => useOpenThreadStore.setState({ threadId: undefined }));
 
-it('displays a push that arrives over the socket', async () => {
+test('displays a push that arrives over the socket', async () => {
   const { notifications } = await connectDevice();
 
   dispatchFrame(messagePush);
@@ -41,7 +41,7 @@ it('displays a push that arrives over the socket', async () => {
   expect(notifications.displayNotification.mock.calls).toEqual([[messagePush]]);
 });
 
-it('displays nothing for the thread that is open', async () => {
+test('displays nothing for the thread that is open', async () => {
   const { notifications } = await connectDevice();
   useOpenThreadStore.setState({ threadId: 'thread' });
 
@@ -50,7 +50,7 @@ it('displays nothing for the thread that is open', async () => {
   expect(notifications.displayNotification).not.toHaveBeenCalled();
 });
 
-it('receives nothing after the session has ended', async () => {
+test('receives nothing after the session has ended', async () => {
   const adapters = await connectDevice();
 
   await clearMemberData(adapters);
@@ -59,7 +59,7 @@ it('receives nothing after the session has ended', async () => {
   expect(adapters.notifications.displayNotification).not.toHaveBeenCalled();
 });
 
-it('removes the token and the displayed notifications when the session ends', async () => {
+test('removes the token and the displayed notifications when the session ends', async () => {
   const adapters = await connectDevice();
 
   await clearMemberData(adapters);

@@ -4,7 +4,14 @@ import { openURL } from 'expo-linking';
 import { queryClient } from '@/api';
 import type { StayRequest } from '@/api/generated';
 import { listStayRequestsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { apiMock, buildErrorBody, buildMemberSummary, getRequestBodies, renderScreen } from '@/testing';
+import {
+  apiMock,
+  buildErrorBody,
+  buildMemberSummary,
+  getRequestBodies,
+  pressButton,
+  renderScreen,
+} from '@/testing';
 import { buildStayRequest, exactLocation } from '@/testing/stay-builders';
 
 import { RequestStatusScreen } from './RequestStatusScreen';
@@ -19,10 +26,6 @@ const acceptedStay = buildStayRequest({ status: 'accepted', exactLocation });
 function renderRequest(request: StayRequest) {
   apiMock.onGet(PATH).reply(200, request);
   return renderScreen(RequestStatusScreen, { params });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the list’s summary before the request has loaded', async () => {

@@ -1,8 +1,8 @@
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
+import { RowLabel } from '@/components/RowLabel';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
 import { formatDate } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
@@ -17,14 +17,10 @@ export function ReviewPrompt({ request }: { request: CachedStayRequest }) {
     <Card onPress={() => navigation.navigate('ReviewForm', { requestId })}>
       <Row gap="md">
         <IconTile icon="star" tone="warning" />
-        <Column fill>
-          <AppText variant="row">
-            {role === 'guest' ? 'How was your stay?' : `How was hosting ${getShortName(otherMember)}?`}
-          </AppText>
-          <AppText variant="secondary" color="textMuted">
-            You can review it until {formatDate(lastReviewDate, 'long')}.
-          </AppText>
-        </Column>
+        <RowLabel
+          label={role === 'guest' ? 'How was your stay?' : `How was hosting ${getShortName(otherMember)}?`}
+          description={`You can review it until ${formatDate(lastReviewDate, 'long')}.`}
+        />
         <Icon name="chevron-forward" color="textMuted" />
       </Row>
     </Card>

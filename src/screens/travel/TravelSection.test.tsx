@@ -29,7 +29,7 @@ describe('for the traveller', () => {
     return renderScreen(() => <TravelSection plan={buildTravelPlan({ author: viewerSummary })} />);
   }
 
-  it('opens an offer as a request for the plan’s dates', async () => {
+  test('opens an offer as a request for the plan’s dates', async () => {
     const { onNavigate } = renderOffers({ available: true });
 
     fireEvent.press(await screen.findByRole('button', { name: 'Request this stay' }));
@@ -41,7 +41,7 @@ describe('for the traveller', () => {
     });
   });
 
-  it('links an answered offer to its request', async () => {
+  test('links an answered offer to its request', async () => {
     const { onNavigate } = renderOffers({ requestId: 'request-id' });
 
     fireEvent.press(await screen.findByRole('button', { name: 'View your request' }));
@@ -49,13 +49,13 @@ describe('for the traveller', () => {
     expect(onNavigate).toHaveBeenCalledWith('RequestStatus', { requestId: 'request-id' });
   });
 
-  it('says when an offered place is no longer open', async () => {
+  test('says when an offered place is no longer open', async () => {
     renderOffers({ available: false });
 
     expect(await screen.findByText('This place is no longer open on your dates.')).toBeOnTheScreen();
   });
 
-  it('says when no place matches', async () => {
+  test('says when no place matches', async () => {
     renderOffers();
 
     expect(await screen.findByText(/No places near Berlin are open/)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('for the traveller', () => {
 });
 
 describe('for a host', () => {
-  it('can offer again after withdrawing', async () => {
+  test('can offer again after withdrawing', async () => {
     const offer = { listingId: listing.id, note: '' };
     apiMock.onGet('/posts/post-id/offer').replyOnce(200, { listings: [listing], offer });
     apiMock.onGet('/posts/post-id/offer').reply(200, { listings: [listing] });

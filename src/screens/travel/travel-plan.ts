@@ -1,5 +1,5 @@
 import type { ListingSummary, Place, Post } from '@/api/generated';
-import { formatDateRange, formatNights, joinDetails } from '@/lib/format';
+import { formatStayDates } from '@/lib/stay-format';
 
 type TripDates = { travelFrom: string; travelTo: string };
 
@@ -10,8 +10,8 @@ export function isTravelPlan(post: Post): post is TravelPlan {
 }
 
 /** "3–9 Apr · 6 nights" */
-export function formatTripDates({ travelFrom, travelTo }: TripDates) {
-  return joinDetails(formatDateRange(travelFrom, travelTo), formatNights(travelFrom, travelTo));
+export function formatTripDates(dates: TripDates) {
+  return formatStayDates(getStayDates(dates));
 }
 
 export function getStayDates({ travelFrom, travelTo }: TripDates) {

@@ -6,7 +6,7 @@ import { berlin, buildPost, buildPostDetail } from '@/testing/post-builders';
 
 import { PostComposerScreen } from './PostComposerScreen';
 
-it('shares a travel plan that the route prefilled', async () => {
+test('shares a travel plan that the route prefilled', async () => {
   const params = { kind: 'travel', placeId: berlin.id, travelFrom: '2099-05-03', travelTo: '2099-05-07' };
   apiMock.onGet(`/places/${berlin.id}`).reply(200, berlin);
   apiMock.onPost('/posts').reply(201, buildPost());
@@ -18,7 +18,7 @@ it('shares a travel plan that the route prefilled', async () => {
   expect(getRequestBodies('post', '/posts')).toMatchObject([{ ...params, title: 'Visiting Berlin' }]);
 });
 
-it('reports a missing title and a missing place together', async () => {
+test('reports a missing title and a missing place together', async () => {
   renderScreen(PostComposerScreen, { params: { kind: 'event' } });
 
   fireEvent.press(screen.getByRole('button', { name: 'Share event' }));
@@ -27,7 +27,7 @@ it('reports a missing title and a missing place together', async () => {
   expect(screen.getByText('Choose where it takes place.')).toBeOnTheScreen();
 });
 
-it('repeats the same request after a failure', async () => {
+test('repeats the same request after a failure', async () => {
   apiMock.onPost('/posts').networkErrorOnce().onPost('/posts').reply(201, buildPost());
   const { onNavigate } = renderScreen(PostComposerScreen);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Hello');
@@ -41,7 +41,7 @@ it('repeats the same request after a failure', async () => {
   expect(retryBody).toEqual(firstBody);
 });
 
-it('cannot be submitted offline', async () => {
+test('cannot be submitted offline', async () => {
   onlineManager.setOnline(false);
 
   renderScreen(PostComposerScreen);
@@ -49,13 +49,13 @@ it('cannot be submitted offline', async () => {
   expect(await screen.findByRole('button', { name: 'You’re offline' })).toBeDisabled();
 });
 
-it('tells a member with a hidden city that the post shows its own', async () => {
+test('tells a member with a hidden city that the post shows its own', async () => {
   renderScreen(PostComposerScreen, { params: { kind: 'event' }, viewer: { showLocation: false } });
 
   expect(await screen.findByText(/Your profile hides your city/)).toBeOnTheScreen();
 });
 
-it('disables wider visibility once a connection has replied', async () => {
+test('disables wider visibility once a connection has replied', async () => {
   const detail = buildPostDetail(buildPost({ visibility: 'connections' }), { visibilityLocked: true });
   apiMock.onGet('/posts/post-id').reply(200, detail);
 

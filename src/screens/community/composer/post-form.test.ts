@@ -5,7 +5,7 @@ import { buildFormValues, buildPostInput, postFormSchema, type PostFormValues } 
 const eventValues = buildFormValues(buildEvent());
 
 describe('postFormSchema', () => {
-  it.each<[string, PostFormValues, string[]]>([
+  test.each<[string, PostFormValues, string[]]>([
     ['an empty event', buildFormValues({ kind: 'event' }), ['title', 'place', 'startDate', 'startTime']],
     ['an empty travel plan', buildFormValues({ kind: 'travel' }), ['title', 'place', 'travelDates']],
     ['an end before the start', { ...eventValues, endTime: '01:00' }, ['endTime']],
@@ -19,7 +19,7 @@ describe('postFormSchema', () => {
 });
 
 describe('buildPostInput', () => {
-  it.each(['2099-07-10T22:00', '2099-07-12T09:00', undefined])(
+  test.each(['2099-07-10T22:00', '2099-07-12T09:00', undefined])(
     'keeps an unedited end of %s',
     (eventEndLocal) => {
       const input = buildPostInput(buildFormValues(buildEvent({ eventEndLocal })), []);
@@ -28,7 +28,7 @@ describe('buildPostInput', () => {
     },
   );
 
-  it('omits what was entered for another kind', () => {
+  test('omits what was entered for another kind', () => {
     const input = buildPostInput({ ...buildFormValues(buildTravelPlan()), kind: 'question' }, []);
 
     expect(Object.keys(input)).toEqual(['kind', 'title', 'body', 'visibility', 'photoKeys']);

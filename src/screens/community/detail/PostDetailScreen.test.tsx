@@ -23,7 +23,7 @@ function renderPost(post: Post, overrides?: Partial<PostDetail>) {
   return renderScreen(PostDetailScreen, { params });
 }
 
-it('shows the feed’s copy before the detail has loaded', async () => {
+test('shows the feed’s copy before the detail has loaded', async () => {
   queryClient.setQueryData(listPostsQueryKey(), { items: [buildPost()] });
   apiMock.onGet('/posts/post-id').reply(() => new Promise(() => {}));
 
@@ -32,7 +32,7 @@ it('shows the feed’s copy before the detail has loaded', async () => {
   expect(await screen.findByRole('heading', { name: 'Notes from the reunion' })).toBeOnTheScreen();
 });
 
-it('drops the feed’s copy when the post is no longer visible', async () => {
+test('drops the feed’s copy when the post is no longer visible', async () => {
   queryClient.setQueryData(listPostsQueryKey(), { items: [buildPost()] });
   apiMock.onGet('/posts/post-id').reply(404, buildErrorBody('not_found'));
 
@@ -42,7 +42,7 @@ it('drops the feed’s copy when the post is no longer visible', async () => {
   expect(screen.queryByText('Notes from the reunion')).toBeNull();
 });
 
-it('keeps the text of a reply that could not be sent', async () => {
+test('keeps the text of a reply that could not be sent', async () => {
   apiMock.onPost('/posts/post-id/replies').networkError();
   renderPost(buildPost());
   fireEvent.changeText(await screen.findByLabelText('Write a reply'), 'Lovely evening.');
@@ -53,7 +53,7 @@ it('keeps the text of a reply that could not be sent', async () => {
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Lovely evening.');
 });
 
-it('offers to report another member’s reply', async () => {
+test('offers to report another member’s reply', async () => {
   const { onNavigate } = renderPost(buildPost(), { replies: { items: [buildReply()] } });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Options for Inês Carvalho’s reply' }));
@@ -62,7 +62,7 @@ it('offers to report another member’s reply', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'reply', targetId: 'reply-id' });
 });
 
-it('leaves the screen after the author deletes the post', async () => {
+test('leaves the screen after the author deletes the post', async () => {
   apiMock.onDelete('/posts/post-id').reply(204);
   const { getRouteName } = renderPost(buildPost({ author: viewerSummary }));
 
@@ -73,7 +73,7 @@ it('leaves the screen after the author deletes the post', async () => {
   await waitFor(() => expect(getRouteName()).toBe('Previous'));
 });
 
-it('gives an event without an end two hours in the calendar', async () => {
+test('gives an event without an end two hours in the calendar', async () => {
   const { adapters } = renderPost(buildEvent());
 
   fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
@@ -84,7 +84,7 @@ it('gives an event without an end two hours in the calendar', async () => {
   );
 });
 
-it('searches stays at the event’s place and date', async () => {
+test('searches stays at the event’s place and date', async () => {
   renderPost(buildEvent());
 
   fireEvent.press(await screen.findByRole('button', { name: 'Find a stay in Berlin' }));
@@ -93,7 +93,7 @@ it('searches stays at the event’s place and date', async () => {
   expect(useExploreFilters.getState()).toMatchObject({ place: berlin, dates });
 });
 
-it('takes no reply on a cancelled event', async () => {
+test('takes no reply on a cancelled event', async () => {
   renderPost(buildEvent({ cancelled: true }));
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();

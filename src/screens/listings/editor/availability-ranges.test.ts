@@ -14,20 +14,20 @@ function buildRange(kind: AvailabilityKind, startDay: number, endDay: number): A
   return { kind, start: getAugustDate(startDay), end: getAugustDate(endDay) };
 }
 
-it('merges the open ranges that a new one adjoins', () => {
+test('merges the open ranges that a new one adjoins', () => {
   const ranges = [buildRange('open', 1, 5), buildRange('open', 10, 15)];
 
   expect(addRange(ranges, buildRange('open', 6, 9))).toEqual([buildRange('open', 1, 15)]);
 });
 
-it('keeps the open range beneath blocked nights', () => {
+test('keeps the open range beneath blocked nights', () => {
   expect(addRange([buildRange('open', 1, 31)], buildRange('blocked', 10, 12))).toEqual([
     buildRange('open', 1, 31),
     buildRange('blocked', 10, 12),
   ]);
 });
 
-it('makes a night available exactly when its latest selection opened it', () => {
+test('makes a night available exactly when its latest selection opened it', () => {
   const rangeArbitrary = fc
     .tuple(fc.constantFrom('open', 'blocked'), fc.integer({ min: 1, max: 20 }), fc.nat(10))
     .map(([kind, startDay, extraNightCount]) => buildRange(kind, startDay, startDay + extraNightCount));
