@@ -1,17 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { apiMock, buildErrorBody, buildViewer, getRequestBodies, renderScreen } from '@/testing';
+import { apiMock, buildErrorBody, buildViewer, getRequestBodies, pressButton, renderScreen } from '@/testing';
 
 import { ProfileEditScreen } from './ProfileEditScreen';
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 /** Returns the body that the form sent. */
 async function saveProfile() {
   apiMock.onPut('/me/profile').reply(200, buildViewer());
-  pressButton('Save profile');
+  await pressButton('Save profile');
   await screen.findByText('Profile saved');
   return getRequestBodies('put', '/me/profile')[0];
 }
@@ -49,7 +45,7 @@ test.each([
   renderScreen(ProfileEditScreen);
   fireEvent.changeText(screen.getByLabelText(label), value);
 
-  pressButton('Save profile');
+  await pressButton('Save profile');
 
   expect(await screen.findByText('Check the highlighted fields.')).toBeOnTheScreen();
   expect(getRequestBodies('put', '/me/profile')).toEqual([]);
@@ -60,7 +56,7 @@ test('explains a LinkedIn URL that the server rejects, and keeps it', async () =
   renderScreen(ProfileEditScreen);
   fireEvent.changeText(screen.getByLabelText('LinkedIn'), 'example.org/amara');
 
-  pressButton('Save profile');
+  await pressButton('Save profile');
 
   expect(await screen.findByText(/Use the link to your LinkedIn profile/)).toBeOnTheScreen();
   expect(screen.getByLabelText('LinkedIn')).toHaveDisplayValue('example.org/amara');
@@ -69,8 +65,8 @@ test('explains a LinkedIn URL that the server rejects, and keeps it', async () =
 test('removes the photo', async () => {
   renderScreen(ProfileEditScreen, { viewer: { photoKey: 'photo-1' } });
 
-  pressButton('Change photo');
-  pressButton('Remove photo');
+  await pressButton('Change photo');
+  await pressButton('Remove photo');
 
   expect(await saveProfile()).not.toHaveProperty('photoKey');
 });
@@ -79,7 +75,7 @@ test('cannot save while the photo has failed to upload', async () => {
   apiMock.onPost('/media').networkError();
   renderScreen(ProfileEditScreen);
 
-  pressButton('Add a photo');
+  await pressButton('Add a photo');
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save profile' })).toBeDisabled();
@@ -89,7 +85,7 @@ test('asks before discarding a changed privacy setting', async () => {
   renderScreen(ProfileEditScreen);
   fireEvent(screen.getByRole('switch', { name: 'Show my city' }), 'valueChange', false);
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { queryClient } from '@/api';
 import type { Post, PostDetail } from '@/api/generated';
 import { listPostsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { useExploreFilters } from '@/stores/explore';
-import { apiMock, buildErrorBody, renderScreen } from '@/testing';
+import { apiMock, buildErrorBody, pressButton, renderScreen } from '@/testing';
 import {
   berlin,
   buildEvent,
@@ -47,7 +47,7 @@ test('keeps the text of a reply that could not be sent', async () => {
   renderPost(buildPost());
   fireEvent.changeText(await screen.findByLabelText('Write a reply'), 'Lovely evening.');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send reply' }));
+  await pressButton('Send reply');
 
   await screen.findByText(/We can’t reach Porchlight/);
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Lovely evening.');
@@ -56,8 +56,8 @@ test('keeps the text of a reply that could not be sent', async () => {
 test('offers to report another member’s reply', async () => {
   const { onNavigate } = renderPost(buildPost(), { replies: { items: [buildReply()] } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Options for Inês Carvalho’s reply' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Report reply' }));
+  await pressButton('Options for Inês Carvalho’s reply');
+  await pressButton('Report reply');
 
   expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'reply', targetId: 'reply-id' });
 });
@@ -66,9 +66,9 @@ test('leaves the screen after the author deletes the post', async () => {
   apiMock.onDelete('/posts/post-id').reply(204);
   const { getRouteName } = renderPost(buildPost({ author: viewerSummary }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Post options' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete post' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  await pressButton('Delete');
 
   await waitFor(() => expect(getRouteName()).toBe('Previous'));
 });
@@ -76,7 +76,7 @@ test('leaves the screen after the author deletes the post', async () => {
 test('gives an event without an end two hours in the calendar', async () => {
   const { adapters } = renderPost(buildEvent());
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+  await pressButton('Add to calendar');
 
   await screen.findByText('Added to your calendar.');
   expect(adapters.calendar.addEvent).toHaveBeenCalledWith(
@@ -87,7 +87,7 @@ test('gives an event without an end two hours in the calendar', async () => {
 test('searches stays at the event’s place and date', async () => {
   renderPost(buildEvent());
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Find a stay in Berlin' }));
+  await pressButton('Find a stay in Berlin');
 
   const dates = { checkIn: '2099-07-10', checkOut: '2099-07-11' };
   expect(useExploreFilters.getState()).toMatchObject({ place: berlin, dates });
