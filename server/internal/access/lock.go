@@ -26,3 +26,12 @@ func LockViewer(ctx context.Context, tx *store.Tx, otherMemberIDs ...uuid.UUID) 
 	}
 	return members, nil
 }
+
+// LockAdmin is LockViewer for an admin action. It also fails if the viewer has lost the admin role.
+func LockAdmin(ctx context.Context, tx *store.Tx, otherMemberIDs ...uuid.UUID) (map[uuid.UUID]db.Member, error) {
+	members, err := LockViewer(ctx, tx, otherMemberIDs...)
+	if err == nil && members[GetViewer(ctx).ID].Role != db.MemberRoleAdmin {
+		return nil, ErrAdminRequired
+	}
+	return members, err
+}

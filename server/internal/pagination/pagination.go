@@ -2,6 +2,7 @@
 package pagination
 
 import (
+	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"time"
@@ -51,7 +52,8 @@ func ParsePage[Key any](cursor *string, limit *int, firstKey Key) (Page[Key], er
 		return page, nil
 	}
 	encodedKey, err := base64.RawURLEncoding.DecodeString(*cursor)
-	if err != nil || json.Unmarshal(encodedKey, &page.After) != nil {
+	// PostgreSQL refuses NUL in text.
+	if err != nil || bytes.Contains(encodedKey, []byte(`\u0000`)) || json.Unmarshal(encodedKey, &page.After) != nil {
 		return page, errInvalidCursor
 	}
 	return page, nil

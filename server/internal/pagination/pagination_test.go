@@ -37,3 +37,11 @@ func TestMalformedCursorIsRejected(t *testing.T) {
 
 	assert.EqualError(t, err, "cursor is not a nextCursor of this list")
 }
+
+func TestCursorWithNULIsRejected(t *testing.T) {
+	_, cursor := pagination.BuildPage(pagination.NewFirstPage("", 1), []string{"\x00", "b"}, func(row string) (string, string) { return row, row })
+
+	_, err := pagination.ParsePage(cursor, nil, "")
+
+	require.ErrorContains(t, err, "cursor")
+}
