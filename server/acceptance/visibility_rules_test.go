@@ -3,26 +3,32 @@ package acceptance_test
 import (
 	"fmt"
 
+	"porchlight/internal/db"
 	"porchlight/internal/servertest"
 )
 
-// audience lists the viewers who see a record while its owner is approved, and those who still do
-// once the owner is suspended or deleted.
-type audience struct {
-	whileApproved, afterwards []relationship
-}
+// audience lists the viewers who see a record, by the status of its owner.
+type audience map[db.MemberStatus][]relationship
+
+const (
+	whileApproved  = db.MemberStatusApproved
+	whileSuspended = db.MemberStatusSuspended
+	onceDeleted    = db.MemberStatusDeleted
+)
 
 var (
 	nobody            = audience{}
-	ownerOnly         = audience{whileApproved: []relationship{asOwner}}
-	connectionOnly    = audience{whileApproved: []relationship{asConnection}}
-	ownerAndConnected = audience{whileApproved: []relationship{asOwner, asConnection}}
-	ownerAndGuest     = audience{whileApproved: []relationship{asOwner, asAcceptedGuest}}
-	unblockedOthers   = audience{whileApproved: []relationship{asStranger, asConnection, asAcceptedGuest, asAdmin}}
-	unblockedMembers  = audience{whileApproved: []relationship{asOwner, asStranger, asConnection, asAcceptedGuest, asAdmin}}
-	requestParties    = audience{whileApproved: []relationship{asOwner, asAcceptedGuest}, afterwards: []relationship{asAcceptedGuest}}
-	threadMembers     = audience{whileApproved: []relationship{asOwner, asConnection}, afterwards: []relationship{asConnection}}
-	adminOnly         = audience{whileApproved: []relationship{asAdmin}, afterwards: []relationship{asAdmin}}
+	ownerOnly         = audience{whileApproved: {asOwner}}
+	connectionOnly    = audience{whileApproved: {asConnection}}
+	ownerAndConnected = audience{whileApproved: {asOwner, asConnection}}
+	ownerAndGuest     = audience{whileApproved: {asOwner, asAcceptedGuest}}
+	unblockedOthers   = audience{whileApproved: {asStranger, asConnection, asAcceptedGuest, asAdmin}}
+	unblockedMembers  = audience{whileApproved: {asOwner, asStranger, asConnection, asAcceptedGuest, asAdmin}}
+	requestParties    = audience{whileApproved: {asOwner, asAcceptedGuest}, whileSuspended: {asAcceptedGuest}, onceDeleted: {asAcceptedGuest}}
+	threadMembers     = audience{whileApproved: {asOwner, asConnection}, whileSuspended: {asConnection}, onceDeleted: {asConnection}}
+	adminOnly         = audience{whileApproved: {asAdmin}, whileSuspended: {asAdmin}, onceDeleted: {asAdmin}}
+	// A deleted member's upcoming event remains for its attendees, cancelled and without its text.
+	ownerAndAttendee = audience{whileApproved: {asOwner, asConnection}, onceDeleted: {asConnection}}
 )
 
 // viewerMatchesPath stands for the matches of the viewer's own travel plan.
@@ -102,9 +108,10 @@ func (f *visibilityFixture) listPostRules() []visibilityRule {
 		{"post/media", "/media/" + f.publicPost.PhotoKeys[0], jpegSignature, unblockedMembers},
 		{"connections-only post/list", "/posts", f.privateEvent.ID, ownerAndConnected},
 		{"connections-only post/list by kind", "/posts?kind=event", f.privateEvent.ID, ownerAndConnected},
-		{"connections-only post/detail", privateEvent, f.privateEvent.ID, ownerAndConnected},
+		{"connections-only post/detail", privateEvent, f.privateEvent.Title, ownerAndConnected},
+		{"connections-only event time/detail", privateEvent, "2027-07-10", ownerAndAttendee},
 		{"connections-only post/media", "/media/" + f.privateEvent.PhotoKeys[0], jpegSignature, ownerAndConnected},
-		{"attendee of connections-only event/list", privateEvent + "/attendees", f.viewers[asConnection].ID, ownerAndConnected},
+		{"attendee of connections-only event/list", privateEvent + "/attendees", f.viewers[asConnection].ID, ownerAndAttendee},
 		{"attendance/list", thirdPartyEvent + "/attendees", f.owner.ID, unblockedMembers},
 		{"attendance/detail", thirdPartyEvent, f.owner.ID, unblockedMembers},
 		{"reply/list", thirdPartyEvent + "/replies", f.replyID, unblockedMembers},

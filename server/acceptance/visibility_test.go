@@ -7,7 +7,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -16,19 +15,19 @@ import (
 )
 
 var ownerStatuses = map[string]struct {
-	isApproved  bool
-	applyStatus func(f *visibilityFixture)
+	memberStatus db.MemberStatus
+	applyStatus  func(f *visibilityFixture)
 }{
-	"approved": {true, func(*visibilityFixture) {}},
-	"suspended": {false, func(f *visibilityFixture) {
+	"approved": {db.MemberStatusApproved, func(*visibilityFixture) {}},
+	"suspended": {db.MemberStatusSuspended, func(f *visibilityFixture) {
 		f.viewers[asAdmin].SuspendMember(f.owner)
 		f.viewers[asOwner] = f.SignIn(f.owner.Email)
 	}},
-	"deleted": {false, func(f *visibilityFixture) {
+	"deleted": {db.MemberStatusDeleted, func(f *visibilityFixture) {
 		f.owner.DeleteAccount()
 		f.viewers[asOwner] = f.SignIn(f.owner.Email)
 	}},
-	"reinstated": {true, func(f *visibilityFixture) {
+	"reinstated": {db.MemberStatusApproved, func(f *visibilityFixture) {
 		// Only the status changes, because a real suspension would also cancel the guest's stays.
 		f.SetStatus(f.owner, db.MemberStatusSuspended)
 		f.viewers[asAdmin].SubmitReinstatement(f.owner).RequireSuccess()
@@ -44,7 +43,7 @@ func TestRecordIsVisibleToItsAudienceOnly(t *testing.T) {
 			status.applyStatus(f)
 
 			for _, rule := range slices.Concat(f.listProfileRules(), f.listHostingRules(), f.listPostRules()) {
-				expectedViewers := lo.Ternary(status.isApproved, rule.audience.whileApproved, rule.audience.afterwards)
+				expectedViewers := rule.audience[status.memberStatus]
 				for _, viewer := range relationships {
 					t.Run(rule.name+"/"+string(viewer), func(t *testing.T) {
 						path := strings.Replace(rule.path, "{viewerPlanId}", f.planIDs[viewer].String(), 1)
