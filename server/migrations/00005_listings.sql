@@ -101,7 +101,8 @@ LANGUAGE sql STABLE AS $$
         WHEN guests > listing.capacity THEN 'capacity'
         WHEN check_in IS NULL OR check_out IS NULL THEN NULL
         WHEN check_out - check_in > listing.max_nights THEN 'max_nights'
-        WHEN check_in < earliest_check_in(listing, now) THEN 'notice'
+        -- The first condition skips a slow conversion: dates in two time zones differ by at most two days.
+        WHEN check_in < now::date + 2 + listing.min_notice_days AND check_in < earliest_check_in(listing, now) THEN 'notice'
         WHEN NOT coalesce(listing.available_nights + held_nights, listing.available_nights)
             @> daterange(check_in, check_out) THEN 'available_nights'
     END

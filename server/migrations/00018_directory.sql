@@ -84,7 +84,9 @@ BEGIN
             SELECT build_cohort_term(cohort) WHERE cohort <> ''
         ) AS required (term)
         ORDER BY
-            (SELECT count(*) FROM (SELECT FROM directory_terms WHERE term = required.term ORDER BY sort_key LIMIT 200) AS sample),
+            CASE WHEN count(*) OVER () > 1 THEN
+                (SELECT count(*) FROM (SELECT FROM directory_terms WHERE term = required.term ORDER BY sort_key LIMIT 200) AS sample)
+            END,
             length(required.term) DESC
     );
 END

@@ -37,5 +37,7 @@ $$;
 
 CREATE INDEX listings_newest_idx ON listings (created_at, id) WHERE status = 'published';
 CREATE INDEX listings_nearest_idx ON listings USING gist (to_cartesian(approx_lat, approx_lng)) WHERE status = 'published';
-CREATE INDEX listings_approx_point_idx ON listings (approx_lat, approx_lng) WHERE status = 'published';
-CREATE INDEX members_city_point_idx ON members (city_lat, city_lng) WHERE status = 'approved';
+CREATE INDEX listings_approx_point_idx ON listings (approx_lat, approx_lng) INCLUDE (host_id, status, accepting_guests)
+WHERE status = 'published';
+CREATE INDEX members_city_point_idx ON members (city_lat, city_lng) INCLUDE (id, name)
+WHERE status = 'approved' AND directory_visible AND show_location;

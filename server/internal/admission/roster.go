@@ -19,7 +19,7 @@ func (h *Handler) ListRosterEntries(ctx context.Context, request api.ListRosterE
 		return nil, err
 	}
 	queryText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
-	rows, err := h.Store.SearchRosterEntries(ctx, db.SearchRosterEntriesParams{
+	rows, err := store.QueryWithCustomPlan(ctx, h.Store, (*db.Queries).SearchRosterEntries, db.SearchRosterEntriesParams{
 		QueryText: queryText,
 		// A cursor comes from the client, and PostgreSQL rejects NUL in text.
 		AfterEmail: strings.ReplaceAll(page.After, "\x00", ""),

@@ -9,6 +9,7 @@ import (
 	"porchlight/internal/access"
 	"porchlight/internal/api"
 	"porchlight/internal/apperror"
+	"porchlight/internal/db"
 	"porchlight/internal/geo"
 )
 
@@ -50,14 +51,14 @@ func (h *Handler) ListMapMarkers(ctx context.Context, request api.ListMapMarkers
 
 // GetMapBounds returns the bounds of every listing in Explore.
 func (h *Handler) GetMapBounds(ctx context.Context, _ api.GetMapBoundsRequestObject) (api.GetMapBoundsResponseObject, error) {
-	clusters, err := h.findClusters(ctx, worldBounds, Filter{})
+	bands, err := h.Store.ListListingBounds(ctx, access.GetViewer(ctx).ID)
 	if err != nil {
 		return nil, err
 	}
 	bounds := worldBounds
-	if len(clusters) > 0 {
-		bounds = geo.EnclosePoints(lo.FlatMap(clusters, func(cluster cluster, _ int) []geo.Point {
-			return []geo.Point{{Lat: cluster.South, Lng: cluster.West}, {Lat: cluster.North, Lng: cluster.East}}
+	if len(bands) > 0 {
+		bounds = geo.EnclosePoints(lo.FlatMap(bands, func(band db.ListListingBoundsRow, _ int) []geo.Point {
+			return []geo.Point{{Lat: band.South, Lng: band.West}, {Lat: band.North, Lng: band.East}}
 		}))
 	}
 	return api.GetMapBounds200JSONResponse{South: bounds.South, West: bounds.West, North: bounds.North, East: bounds.East}, nil

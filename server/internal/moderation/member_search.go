@@ -10,6 +10,7 @@ import (
 	"porchlight/internal/api"
 	"porchlight/internal/db"
 	"porchlight/internal/pagination"
+	"porchlight/internal/store"
 )
 
 func (h *Handler) ListManagedMembers(ctx context.Context, request api.ListManagedMembersRequestObject) (api.ListManagedMembersResponseObject, error) {
@@ -18,7 +19,7 @@ func (h *Handler) ListManagedMembers(ctx context.Context, request api.ListManage
 	if err != nil {
 		return nil, err
 	}
-	rows, err := h.Store.SearchManagedMembers(ctx, db.SearchManagedMembersParams{
+	rows, err := store.QueryWithCustomPlan(ctx, h.Store, (*db.Queries).SearchManagedMembers, db.SearchManagedMembersParams{
 		ViewerID:   access.GetViewer(ctx).ID,
 		SearchText: lo.FromPtr(params.Q),
 		Status:     (*db.MemberStatus)(params.Status),

@@ -30,9 +30,7 @@ func (g SocketPushGateway) Send(ctx context.Context, memberID uuid.UUID, payload
 		return err
 	}
 	sessionIDs := lo.Map(tokens, func(token db.PushToken, _ int) uuid.UUID { return token.SessionID })
-	return g.Store.Transact(ctx, func(tx *store.Tx) error {
-		return realtime.PublishPush(ctx, tx, memberID, sessionIDs, payload)
-	})
+	return realtime.PublishPush(ctx, g.Store.Queries, memberID, sessionIDs, payload)
 }
 
 func (h *Handler) RegisterPushToken(ctx context.Context, request api.RegisterPushTokenRequestObject) (api.RegisterPushTokenResponseObject, error) {

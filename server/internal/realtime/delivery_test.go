@@ -93,7 +93,7 @@ func TestPushReachesOnlyTheChosenSession(t *testing.T) {
 
 	require.NoError(t, app.Store.Transact(t.Context(), func(tx *store.Tx) error {
 		frame := api.PushFrame{ID: "1", Title: longestText, Body: longestText, Path: "inbox"}
-		return realtime.PublishPush(t.Context(), tx, phone.ID, phoneSessionIDs, frame)
+		return realtime.PublishPush(t.Context(), tx.Queries, phone.ID, phoneSessionIDs, frame)
 	}))
 	laterRequestID := publishRequestUpdate(t, app, phone.ID)
 

@@ -14,6 +14,7 @@ import (
 	"github.com/samber/lo"
 
 	"porchlight/internal/api"
+	"porchlight/internal/db"
 	"porchlight/internal/store"
 )
 
@@ -38,7 +39,7 @@ type event struct {
 // PublishFrame sends a ServerFrame of at most 4,000 bytes to the members' devices, after the commit.
 func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uuid.UUID) error {
 	for chunk := range slices.Chunk(lo.Uniq(memberIDs), maxMembersPerEvent) {
-		if err := publishEvent(ctx, tx, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
+		if err := publishEvent(ctx, tx.Queries, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
 			return err
 		}
 	}
@@ -49,9 +50,9 @@ func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uui
 func PublishMessage(ctx context.Context, tx *store.Tx, message api.Message, recipientID uuid.UUID) error {
 	memberIDs := []uuid.UUID{recipientID, message.SenderID}
 	if frame := encodeMessageFrame(message); len(frame) <= maxEventFrameBytes {
-		return publishEvent(ctx, tx, event{MemberIDs: memberIDs, Frame: frame})
+		return publishEvent(ctx, tx.Queries, event{MemberIDs: memberIDs, Frame: frame})
 	}
-	return publishEvent(ctx, tx, event{MemberIDs: memberIDs, MessageID: message.ID})
+	return publishEvent(ctx, tx.Queries, event{MemberIDs: memberIDs, MessageID: message.ID})
 }
 
 // PublishRequestUpdate tells the members' devices, after the commit, that a stay request changed.
@@ -70,14 +71,14 @@ func PublishThreadsChange(ctx context.Context, tx *store.Tx, memberIDs ...uuid.U
 	return PublishFrame(ctx, tx, api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}, memberIDs...)
 }
 
-// PublishPush sends a push frame to the given sessions of a member, after the commit. It sets the
-// frame's type and shortens a long title or body.
-func PublishPush(ctx context.Context, tx *store.Tx, memberID uuid.UUID, sessionIDs []uuid.UUID, frame api.PushFrame) error {
+// PublishPush sends a push frame to the given sessions of a member, and needs no transaction. It sets
+// the frame's type and shortens a long title or body.
+func PublishPush(ctx context.Context, queries *db.Queries, memberID uuid.UUID, sessionIDs []uuid.UUID, frame api.PushFrame) error {
 	frame.Type = api.PushFrameTypePush
 	frame.Title = lo.Ellipsis(frame.Title, maxPushTextLength)
 	frame.Body = lo.Ellipsis(frame.Body, maxPushTextLength)
 	for _, sessionID := range sessionIDs {
-		err := publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{memberID}, SessionID: sessionID, Frame: encodeFrame(frame)})
+		err := publishEvent(ctx, queries, event{MemberIDs: []uuid.UUID{memberID}, SessionID: sessionID, Frame: encodeFrame(frame)})
 		if err != nil {
 			return err
 		}
@@ -88,13 +89,13 @@ func PublishPush(ctx context.Context, tx *store.Tx, memberID uuid.UUID, sessionI
 // PublishRevocation closes, after the commit, each of the member's sockets whose session no longer
 // exists, or all of them if the member is no longer approved.
 func PublishRevocation(ctx context.Context, tx *store.Tx, memberID uuid.UUID) error {
-	return publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{memberID}, IsRevocation: true})
+	return publishEvent(ctx, tx.Queries, event{MemberIDs: []uuid.UUID{memberID}, IsRevocation: true})
 }
 
-func publishEvent(ctx context.Context, tx *store.Tx, published event) error {
+func publishEvent(ctx context.Context, queries *db.Queries, published event) error {
 	payload, err := json.Marshal(published)
 	if err != nil {
 		return err
 	}
-	return tx.NotifyReplicas(ctx, string(payload))
+	return queries.NotifyReplicas(ctx, string(payload))
 }

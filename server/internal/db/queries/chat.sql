@@ -36,8 +36,8 @@ WHERE threads.member_a = least(@viewer_id::uuid, @member_id::uuid)
 -- name: ListThreads :many
 SELECT threads.id, threads.request_id, threads.last_sequence, own.unread_count, own.last_activity_at,
     sqlc.embed(member_summaries),
-    EXISTS (SELECT FROM blocks WHERE blocker_id = @viewer_id::uuid AND blocked_id = own.other_member_id) AS is_blocked_by_viewer,
-    EXISTS (SELECT FROM blocks WHERE blocker_id = own.other_member_id AND blocked_id = @viewer_id::uuid) AS has_blocked_viewer,
+    (own.other_member_id IN (SELECT blocked_id FROM blocks WHERE blocker_id = @viewer_id::uuid))::boolean AS is_blocked_by_viewer,
+    (own.other_member_id IN (SELECT blocker_id FROM blocks WHERE blocked_id = @viewer_id::uuid))::boolean AS has_blocked_viewer,
     messages.id AS message_id, messages.sender_id, messages.client_id, messages.text,
     messages.sent_at, messages.read_at, messages.removed_at
 FROM thread_members AS own

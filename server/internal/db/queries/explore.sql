@@ -1,4 +1,3 @@
--- The subquery hides row_limit from the planner, which would otherwise plan every call anew.
 -- name: SearchListings :many
 SELECT listing.id, listing.created_at
 FROM searchable_listings(
@@ -6,7 +5,7 @@ FROM searchable_listings(
 ) AS listing
 WHERE (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY listing.created_at DESC, listing.id DESC
-LIMIT (SELECT @row_limit::integer);
+LIMIT @row_limit::integer;
 
 -- The index orders by distance alone, so the inner query keeps the ties for the outer one to order by ID.
 -- name: SearchNearbyListings :many
@@ -30,7 +29,6 @@ WHERE is_nearby(nearest.approx_lat, nearest.approx_lng, @center_lat::float8, @ce
 ORDER BY nearest.distance_km, nearest.id
 LIMIT @row_limit::integer;
 
--- The subquery hides the array's length from the planner, so that one cached plan serves every call.
 -- name: ListListingSummaries :many
 SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key, listing.place_type, listing.capacity,
     listing.city, listing.country, listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
@@ -39,7 +37,7 @@ SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key
     sqlc.embed(member_summaries)
 FROM published_listings(@viewer_id::uuid) AS listing
 JOIN member_summaries ON member_summaries.id = listing.host_id
-WHERE listing.id = ANY((SELECT @listing_ids::uuid[])::uuid[])
+WHERE listing.id = ANY(@listing_ids::uuid[])
 ORDER BY array_position(@listing_ids::uuid[], listing.id);
 
 -- name: ClusterListings :many
@@ -52,8 +50,16 @@ FROM searchable_listings(
 ) AS listing
 WHERE listing.approx_lat BETWEEN @south::float8 AND @north::float8
   AND listing.approx_lng BETWEEN @west::float8 AND @east::float8
-  AND is_nearby(listing.approx_lat, listing.approx_lng, sqlc.narg(center_lat)::float8, sqlc.narg(center_lng)::float8) IS NOT FALSE
+  AND (sqlc.narg(center_lat)::float8 IS NULL
+    OR is_nearby(listing.approx_lat, listing.approx_lng, sqlc.narg(center_lat)::float8, sqlc.narg(center_lng)::float8))
 GROUP BY floor(listing.approx_lat / @cell_height::float8), floor(listing.approx_lng / @cell_width::float8);
+
+-- name: ListListingBounds :many
+-- The bounds of the listings in each 10 degrees of longitude. It reads an index alone.
+SELECT min(listing.approx_lat)::float8 AS south, min(listing.approx_lng)::float8 AS west,
+    max(listing.approx_lat)::float8 AS north, max(listing.approx_lng)::float8 AS east
+FROM searchable_listings(@viewer_id::uuid, NULL, NULL, NULL, NULL) AS listing
+GROUP BY floor(listing.approx_lng / 10);
 
 -- name: CountNearbyMembers :one
 SELECT count(*)::integer FROM nearby_members(@viewer_id::uuid, @center_lat::float8, @center_lng::float8);

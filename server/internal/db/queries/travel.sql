@@ -21,11 +21,16 @@ SELECT member_id, post_id::uuid AS post_id FROM notifications
 WHERE type = 'travel_match' AND (post_id = @plan_id::uuid OR member_id = @author_id);
 
 -- name: ListNearbyMembers :many
-SELECT sqlc.embed(member_summaries), (count(*) OVER ())::integer AS total_count
-FROM nearby_members(@viewer_id::uuid, @center_lat::float8, @center_lng::float8) AS member
-JOIN member_summaries ON member_summaries.id = member.id
-ORDER BY member_summaries.name, member_summaries.id
-LIMIT @row_limit::integer;
+-- The inner query reads an index alone, so only the listed members' rows are read.
+SELECT sqlc.embed(member_summaries), listed.total_count
+FROM (
+    SELECT member.id, (count(*) OVER ())::integer AS total_count
+    FROM nearby_members(@viewer_id::uuid, @center_lat::float8, @center_lng::float8) AS member
+    ORDER BY member.name, member.id
+    LIMIT @row_limit::integer
+) AS listed
+JOIN member_summaries ON member_summaries.id = listed.id
+ORDER BY member_summaries.name, member_summaries.id;
 
 -- name: ListOfferableListingIDs :many
 -- The listings of host_ids that are near the plan's place and available on its dates.
