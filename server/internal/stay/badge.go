@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"porchlight/internal/db"
 )
@@ -16,7 +15,7 @@ const maxBadgeCount = 100
 // CountUnansweredRequests counts the requests and date proposals that await the viewer's answer.
 func CountUnansweredRequests(ctx context.Context, queries *db.Queries, viewerID uuid.UUID, now time.Time) (int, error) {
 	rows, err := queries.ListStaySummaries(ctx, db.ListStaySummariesParams{
-		ViewerID: viewerID, Now: now, AfterSection: sectionBeforeFirst, RowLimit: maxBadgeCount,
+		ViewerID: viewerID, Now: now, OnlySection: new(sectionAwaitsAnswer), AfterSection: sectionBeforeFirst, RowLimit: maxBadgeCount,
 	})
-	return lo.CountBy(rows, func(row db.ListStaySummariesRow) bool { return row.Section == sectionAwaitsAnswer }), err
+	return len(rows), err
 }

@@ -29,6 +29,7 @@ WHERE (guest_id = @viewer_id OR stay_requests.host_id = @viewer_id)
   AND (sqlc.narg(as_host)::boolean IS NULL OR (stay_requests.host_id = @viewer_id) = sqlc.narg(as_host))
   AND (sqlc.narg(other_member_id)::uuid IS NULL OR sqlc.narg(other_member_id) IN (guest_id, stay_requests.host_id))
   AND (sqlc.narg(request_ids)::uuid[] IS NULL OR stay_requests.id = ANY(sqlc.narg(request_ids)::uuid[]))
+  AND (sqlc.narg(only_section)::integer IS NULL OR ranked.section = sqlc.narg(only_section)::integer)
   AND (ranked.section, sorted.sort_day, stay_requests.id)
     > (@after_section::integer, @after_sort_day::integer, @after_id::uuid)
 ORDER BY ranked.section, sorted.sort_day, stay_requests.id
