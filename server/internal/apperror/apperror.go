@@ -90,6 +90,7 @@ func isConnectionFailure(err error) bool {
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return strings.HasPrefix(databaseError.Code, serverShutdownCodePrefix)
 	}
+	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }

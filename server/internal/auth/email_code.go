@@ -74,7 +74,9 @@ func (h *Handler) sendCode(ctx context.Context, purpose codePurpose, message mai
 		return apperror.NewInvalidField("email", "was rejected by the mail server")
 	default:
 		// An unsent code must not count toward the resend limits.
-		return errors.Join(errEmailNotSent, err, h.Store.DeleteEmailCode(ctx, codeID))
+		return errors.Join(errEmailNotSent, err, h.Store.TransactCleanup(ctx, func(ctx context.Context, tx *store.Tx) error {
+			return tx.DeleteEmailCode(ctx, codeID)
+		}))
 	}
 }
 

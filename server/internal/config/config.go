@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/url"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -36,11 +37,12 @@ type Config struct {
 
 	PhoneApp PhoneApp
 
-	MetricsAddress       string     `env:"METRICS_ADDRESS"`
-	TrustedProxies       []string   `env:"TRUSTED_PROXIES"`
-	LogLevel             slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	WritesPerMinute      int        `env:"WRITES_PER_MINUTE" envDefault:"600"`
-	SignInCallsPerMinute int        `env:"SIGN_IN_CALLS_PER_MINUTE" envDefault:"120"`
+	MetricsAddress       string        `env:"METRICS_ADDRESS"`
+	TrustedProxies       []string      `env:"TRUSTED_PROXIES"`
+	LogLevel             slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
+	RequestTimeout       time.Duration `env:"REQUEST_TIMEOUT" envDefault:"12s"`
+	WritesPerMinute      int           `env:"WRITES_PER_MINUTE" envDefault:"600"`
+	SignInCallsPerMinute int           `env:"SIGN_IN_CALLS_PER_MINUTE" envDefault:"120"`
 }
 
 // Parse builds a Config from environment variables.
@@ -58,6 +60,8 @@ func (c Config) validate() error {
 		return fmt.Errorf("AUTH_SECRET must have at least %d characters", minAuthSecretLength)
 	case c.PublicURL.Host == "" || (c.PublicURL.Scheme != "https" && c.PublicURL.Scheme != "http"):
 		return fmt.Errorf("PUBLIC_URL %q must be an absolute http or https URL", c.PublicURL.String())
+	case c.RequestTimeout <= 0:
+		return errors.New("REQUEST_TIMEOUT must be positive")
 	case c.WritesPerMinute < 1 || c.SignInCallsPerMinute < 1:
 		return errors.New("WRITES_PER_MINUTE and SIGN_IN_CALLS_PER_MINUTE must be positive")
 	default:

@@ -2,6 +2,7 @@
 package contract
 
 import (
+	"net/http"
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -19,6 +20,8 @@ type Operation struct {
 	BodySchema *openapi3.Schema
 	// IsUpload is true if the operation takes any other kind of body, which its handler validates.
 	IsUpload bool
+	// IsDownload is true if the operation responds with a body that is not JSON.
+	IsDownload bool
 }
 
 var getDocument = sync.OnceValue(func() *openapi3.T {
@@ -46,6 +49,9 @@ var GetOperations = sync.OnceValue(func() map[string]*Operation {
 
 func newOperation(route *routers.Route) *Operation {
 	operation := &Operation{Route: route, ID: route.Operation.OperationID}
+	if response := route.Operation.Responses.Status(http.StatusOK); response != nil {
+		operation.IsDownload = len(response.Value.Content) > 0 && response.Value.Content["application/json"] == nil
+	}
 	if route.Operation.RequestBody == nil {
 		return operation
 	}

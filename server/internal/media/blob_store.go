@@ -2,9 +2,12 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
+	"os"
+	"path/filepath"
 	"time"
 
 	"gocloud.dev/blob"
@@ -61,13 +64,37 @@ func (s *BlobStore) OpenPhoto(ctx context.Context, key string, size api.MediaSiz
 func (s *BlobStore) writePhoto(ctx context.Context, key string, photo encodedPhoto) error {
 	ctx, cancel := context.WithTimeout(ctx, blobWriteTimeout)
 	defer cancel()
-	options := &blob.WriterOptions{ContentType: "image/jpeg"}
 	for _, variant := range variants {
-		if err := s.bucket.WriteAll(ctx, buildBlobName(key, variant.size), photo[variant.size], options); err != nil {
+		if err := s.writeBlob(ctx, buildBlobName(key, variant.size), photo[variant.size]); err != nil {
 			return fmt.Errorf("%w: %w", errBlobStoreUnavailable, err)
 		}
 	}
 	return nil
+}
+
+// writeBlob returns once the blob would survive a power loss. fileblob does not sync what it writes.
+func (s *BlobStore) writeBlob(ctx context.Context, name string, content []byte) error {
+	var temporaryFile *os.File
+	err := s.bucket.WriteAll(ctx, name, content, &blob.WriterOptions{
+		ContentType: "image/jpeg",
+		BeforeWrite: func(assignDriverValue func(any) bool) error {
+			assignDriverValue(&temporaryFile)
+			return nil
+		},
+	})
+	if err != nil || temporaryFile == nil {
+		return err
+	}
+	directory := filepath.Dir(temporaryFile.Name())
+	return errors.Join(syncPath(filepath.Join(directory, filepath.Base(name))), syncPath(directory))
+}
+
+func syncPath(path string) error {
+	file, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(file.Sync(), file.Close())
 }
 
 func (s *BlobStore) deletePhoto(ctx context.Context, key string) error {

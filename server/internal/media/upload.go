@@ -42,7 +42,7 @@ func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaReques
 	}
 	key := uuid.NewString()
 	if err := h.storePhoto(ctx, key, photo); err != nil {
-		return nil, errors.Join(err, h.discardPhoto(context.WithoutCancel(ctx), key))
+		return nil, errors.Join(err, h.discardPhoto(ctx, key))
 	}
 	return api.UploadMedia201JSONResponse{Key: key}, nil
 }
@@ -88,7 +88,7 @@ func (h *Handler) storePhoto(ctx context.Context, key string, photo encodedPhoto
 }
 
 func (h *Handler) discardPhoto(ctx context.Context, key string) error {
-	return h.Store.Transact(ctx, func(tx *store.Tx) error {
+	return h.Store.TransactCleanup(ctx, func(ctx context.Context, tx *store.Tx) error {
 		if err := tx.DeleteMedia(ctx, key); err != nil {
 			return err
 		}

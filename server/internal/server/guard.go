@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -14,10 +15,11 @@ import (
 
 // guard applies the access policy and the rate limits.
 type guard struct {
-	authenticate    func(ctx context.Context, token string) (access.Viewer, error)
-	clientAddresses clientAddressStrategy
-	signInLimiter   *ratelimit.Limiter[string]
-	writeLimiter    *ratelimit.Limiter[uuid.UUID]
+	authenticate          func(ctx context.Context, token string) (access.Viewer, error)
+	authenticationTimeout time.Duration
+	clientAddresses       clientAddressStrategy
+	signInLimiter         *ratelimit.Limiter[string]
+	writeLimiter          *ratelimit.Limiter[uuid.UUID]
 }
 
 // authorizeRequest returns the request with its viewer in the context.
@@ -32,7 +34,10 @@ func (g *guard) authorizeRequest(r *http.Request, operation *contract.Operation)
 		return r, nil
 	}
 
-	viewer, err := g.authenticate(r.Context(), getBearerToken(r))
+	// This limit keeps an upload or a download from waiting on a hung database for its whole timeout.
+	ctx, cancel := context.WithTimeout(r.Context(), g.authenticationTimeout)
+	defer cancel()
+	viewer, err := g.authenticate(ctx, getBearerToken(r))
 	if err != nil {
 		return nil, err
 	}

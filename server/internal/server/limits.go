@@ -14,6 +14,14 @@ const (
 	uploadReadTimeout  = 2 * time.Minute
 )
 
+// selectTimeout returns how long an operation may take. The transfer of a file depends on the client's network.
+func selectTimeout(operation *contract.Operation, requestTimeout time.Duration) time.Duration {
+	if operation.IsUpload || operation.IsDownload {
+		return writeTimeout
+	}
+	return requestTimeout
+}
+
 func limitBodySize(w http.ResponseWriter, r *http.Request, operation *contract.Operation) error {
 	var limit int64 = maxJSONBodyBytes
 	if operation.IsUpload {

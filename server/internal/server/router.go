@@ -1,7 +1,9 @@
 package server
 
 import (
+	"context"
 	"net/http"
+	"time"
 
 	"porchlight/internal/api"
 	"porchlight/internal/apperror"
@@ -12,8 +14,9 @@ import (
 // registered without the checks in HandleFunc.
 type router struct {
 	*http.ServeMux
-	observer *observer
-	guard    *guard
+	observer       *observer
+	guard          *guard
+	requestTimeout time.Duration
 }
 
 func (rt *router) mountOperations(handlers api.StrictServerInterface) {
@@ -28,7 +31,7 @@ func (rt *router) mountOperations(handlers api.StrictServerInterface) {
 	}))
 }
 
-// HandleFunc registers an operation's handler behind its size limit, access check and validation.
+// HandleFunc registers an operation's handler behind its timeout, size limit, access check and validation.
 // In that order, an anonymous caller cannot make the server read a member-only operation's body.
 func (rt *router) HandleFunc(pattern string, handler func(http.ResponseWriter, *http.Request)) {
 	operation := contract.GetOperations()[pattern]
@@ -38,7 +41,9 @@ func (rt *router) HandleFunc(pattern string, handler func(http.ResponseWriter, *
 		w.Header().Set("Cache-Control", "no-store")
 		w.Header().Set("X-Content-Type-Options", "nosniff")
 
-		checked, err := rt.checkRequest(w, r, operation)
+		ctx, cancel := context.WithTimeout(r.Context(), selectTimeout(operation, rt.requestTimeout))
+		defer cancel()
+		checked, err := rt.checkRequest(w, r.WithContext(ctx), operation)
 		if err != nil {
 			rt.writeError(w, r, err)
 			return

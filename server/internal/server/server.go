@@ -58,13 +58,15 @@ func New(options Options) (*Server, error) {
 	}
 	serverMetrics := newMetrics(hub.CountSockets)
 	routes := &router{
-		ServeMux: http.NewServeMux(),
-		observer: &observer{logger: options.Logger, metrics: serverMetrics},
+		ServeMux:       http.NewServeMux(),
+		observer:       &observer{logger: options.Logger, metrics: serverMetrics},
+		requestTimeout: options.Config.RequestTimeout,
 		guard: &guard{
-			authenticate:    handlers.Authenticate,
-			clientAddresses: clientAddresses,
-			signInLimiter:   ratelimit.New[string](options.Config.SignInCallsPerMinute),
-			writeLimiter:    writeLimiter,
+			authenticate:          handlers.Authenticate,
+			authenticationTimeout: options.Config.RequestTimeout,
+			clientAddresses:       clientAddresses,
+			signInLimiter:         ratelimit.New[string](options.Config.SignInCallsPerMinute),
+			writeLimiter:          writeLimiter,
 		},
 	}
 	routes.mountOperations(handlers)
