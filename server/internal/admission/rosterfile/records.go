@@ -3,6 +3,7 @@ package rosterfile
 import (
 	"encoding/csv"
 	"errors"
+	"fmt"
 	"io"
 	"iter"
 	"strings"
@@ -48,6 +49,9 @@ func readText(body io.Reader) (string, error) {
 	for line := range strings.Lines(text) {
 		if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
 			return "", newRowError(api.ErrorCodeRosterNotText, lineNumber, "is not UTF-8 text; save the file as CSV UTF-8")
+		}
+		if len(line) > maxLineBytes {
+			return "", newRowError(api.ErrorCodeRosterNotText, lineNumber, fmt.Sprintf("exceeds %d bytes", maxLineBytes))
 		}
 		lineNumber++
 	}

@@ -13,6 +13,8 @@ import (
 const (
 	maxFileBytes = 10 << 20
 	maxRowCount  = 50_000
+	// A cell costs far more memory than its delimiter, so a line's length is bounded too.
+	maxLineBytes = 256 << 10
 )
 
 var errTooLarge = apperror.New(http.StatusRequestEntityTooLarge, api.ErrorCodeRosterTooLarge,

@@ -30,6 +30,8 @@ var equivalentFiles = map[string]string{
 	"trailing empty columns": strings.ReplaceAll(cleanFile, "\n", ",,\n"),
 	"spaces around values":   strings.ReplaceAll(cleanFile, ",", "\u00a0, "),
 	"decomposed accents":     strings.ReplaceAll(cleanFile, "ê", "e\u0302"),
+	"years as numbers":       strings.NewReplacer("2019", "2019.0", "2018", `"2,018"`).Replace(cleanFile),
+	"full-width digits":      strings.ReplaceAll(cleanFile, "2019", "２０１９"),
 	"titles":                 "The \"Porch\" fellows\nEmail:,office@example.org\n\n" + cleanFile,
 	"header case and order":  "COHORT,Organisation,E-mail Address,Full Name\n2019,Atelier Maré,Ines@Example.org,Inês Carvalho\n2018,,tom@example.org,Tom Visser",
 	"first and last names":   "email,first_name,last_name,cohort,organization\nines@example.org,Inês,Carvalho,2019,Atelier Maré\ntom@example.org,Tom,Visser,2018",
@@ -80,6 +82,14 @@ func TestInvalidRowIsSkippedWithItsReason(t *testing.T) {
 	}
 }
 
+func TestCohortWithTermNumberIsKept(t *testing.T) {
+	t.Parallel()
+
+	file := parseFile(t, "email,cohort\nines@example.org,2024.1")
+
+	assert.Equal(t, "2024.1", file.Rows[0].Cohort)
+}
+
 func TestRowNumberCountsBlankRowsButNotLineBreaksInCells(t *testing.T) {
 	t.Parallel()
 
@@ -95,6 +105,7 @@ func TestUnreadableFileNamesTheRowAndCause(t *testing.T) {
 		"no header":       {"ines@example.org", "rows 1 to 50 have no header with an email column"},
 		"Windows-1252":    {"email,name\nines@example.org,In\xeas", "row 2 is not UTF-8 text"},
 		"workbook":        {"PK\x03\x04\x14\x00", "row 1 is not UTF-8 text"},
+		"long line":       {"email\n" + strings.Repeat(",", 1<<20), "row 2 exceeds 262144 bytes"},
 		"repeated column": {"Fellows\nemail,E-mail", `row 2 repeats the column "E-mail"`},
 		"unclosed quote":  {"email,name\nines@example.org,\"Inês\ntom@example.org,Tom", "row 2 has a misplaced or unclosed quotation mark"},
 	}

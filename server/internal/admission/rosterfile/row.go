@@ -2,9 +2,11 @@ package rosterfile
 
 import (
 	"cmp"
+	"regexp"
 	"strings"
 
 	"github.com/samber/lo"
+	"golang.org/x/text/width"
 
 	"porchlight/internal/api"
 	"porchlight/internal/contract"
@@ -19,6 +21,9 @@ const (
 	maxCohortLength       = 80
 )
 
+// formattedYearPattern matches a year that a spreadsheet formatted as a number, such as 2,024 or 2024.0.
+var formattedYearPattern = regexp.MustCompile(`^([12])[,. ]?(\d{3})(?:[.,]0+)?$`)
+
 // parseRow returns a record's values, and the reason to skip it, which is empty for a valid row.
 func parseRow(columns header, source record) (api.RosterRow, api.RosterSkipReason) {
 	joinedName := strings.TrimSpace(columns.getValue(source, fieldFirstName) + " " + columns.getValue(source, fieldLastName))
@@ -27,7 +32,7 @@ func parseRow(columns header, source record) (api.RosterRow, api.RosterSkipReaso
 		Email:        columns.getValue(source, fieldEmail),
 		Name:         cmp.Or(columns.getValue(source, fieldName), joinedName),
 		Organization: columns.getValue(source, fieldOrganization),
-		Cohort:       columns.getValue(source, fieldCohort),
+		Cohort:       normalizeCohort(columns.getValue(source, fieldCohort)),
 	}
 	// An unquoted delimiter in a value has shifted the values after it into the wrong columns.
 	if len(source.cells) > len(columns.cells) {
@@ -46,6 +51,11 @@ func parseRow(columns header, source record) (api.RosterRow, api.RosterSkipReaso
 		return row, api.RosterSkipReasonValueTooLong
 	}
 	return row, ""
+}
+
+// normalizeCohort gives each year one spelling, because the directory filters by the exact text.
+func normalizeCohort(cohort string) string {
+	return formattedYearPattern.ReplaceAllString(width.Fold.String(cohort), "$1$2")
 }
 
 func truncateValues(row api.RosterRow) api.RosterRow {
