@@ -4,6 +4,8 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+	"github.com/samber/lo"
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
@@ -96,10 +98,11 @@ func applyDecision(ctx context.Context, tx *store.Tx, change decision, applicant
 			return err
 		}
 	}
-	for _, applicantID := range applicantIDs {
-		if err := tx.EnqueueJob(ctx, emailDecisionArgs{MemberID: applicantID, Status: change.to}); err != nil {
-			return err
-		}
+	emailJobs := lo.Map(applicantIDs, func(applicantID uuid.UUID, _ int) river.JobArgs {
+		return emailDecisionArgs{MemberID: applicantID, Status: change.to}
+	})
+	if err := tx.EnqueueJobs(ctx, emailJobs); err != nil {
+		return err
 	}
 	return notification.PublishAdminBadgeChange(ctx, tx)
 }

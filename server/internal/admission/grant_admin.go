@@ -26,6 +26,9 @@ func GrantAdmin(ctx context.Context, database *store.Store, address string) erro
 		if err := tx.ApproveAsAdmin(ctx, admin.ID); err != nil {
 			return err
 		}
+		if err := tx.DeleteSuspension(ctx, admin.ID); err != nil {
+			return err
+		}
 		if err := completeAdmission(ctx, tx, admin.ID); err != nil {
 			return err
 		}

@@ -29,6 +29,17 @@ func TestGrantAdminPromotesApplicant(t *testing.T) {
 	applicant.Get("/admin/applicants").RequireSuccess()
 }
 
+func TestGrantAdminDeletesTheSuspensionReason(t *testing.T) {
+	t.Parallel()
+	app, admin := startWithAdmin(t)
+	member := app.CreateMember("Marcus Doyle")
+	admin.SuspendMember(member)
+
+	require.NoError(t, admission.GrantAdmin(t.Context(), app.Store, member.Email))
+
+	assert.Zero(t, app.CountRows("suspensions"))
+}
+
 func TestGrantAdminRejectsInvalidAddress(t *testing.T) {
 	t.Parallel()
 
