@@ -49,7 +49,7 @@ func (h *Handler) ApproveVerifiedApplicants(ctx context.Context, _ api.ApproveVe
 		if err != nil {
 			return err
 		}
-		if _, err := access.LockViewer(ctx, tx, applicantIDs...); err != nil {
+		if _, err := access.LockAdmin(ctx, tx, applicantIDs...); err != nil {
 			return err
 		}
 		response.ApprovedCount = len(applicantIDs)
@@ -71,7 +71,7 @@ func (h *Handler) transactAdminAction(ctx context.Context, work func(tx *store.T
 
 func (h *Handler) decideApplication(ctx context.Context, applicantID uuid.UUID, change decision) error {
 	return h.transactAdminAction(ctx, func(tx *store.Tx) error {
-		members, err := access.LockViewer(ctx, tx, applicantID)
+		members, err := access.LockAdmin(ctx, tx, applicantID)
 		if err != nil {
 			return err
 		}

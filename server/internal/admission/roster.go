@@ -20,9 +20,8 @@ func (h *Handler) ListRosterEntries(ctx context.Context, request api.ListRosterE
 	}
 	queryText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
 	rows, err := store.QueryWithCustomPlan(ctx, h.Store, (*db.Queries).SearchRosterEntries, db.SearchRosterEntriesParams{
-		QueryText: queryText,
-		// A cursor comes from the client, and PostgreSQL rejects NUL in text.
-		AfterEmail: strings.ReplaceAll(page.After, "\x00", ""),
+		QueryText:  queryText,
+		AfterEmail: page.After,
 		RowLimit:   page.RowLimit,
 	})
 	if err != nil {
@@ -48,7 +47,7 @@ func (h *Handler) RemoveRosterEntry(ctx context.Context, request api.RemoveRoste
 		}
 		// For an unclaimed entry this is the zero ID, which matches no member.
 		claimantID := lo.FromPtr(entry.ClaimedBy)
-		if _, err := access.LockViewer(ctx, tx, claimantID); err != nil {
+		if _, err := access.LockAdmin(ctx, tx, claimantID); err != nil {
 			return err
 		}
 		if err := tx.ClearMemberCohort(ctx, db.ClearMemberCohortParams{ID: claimantID, Cohort: entry.Cohort}); err != nil {

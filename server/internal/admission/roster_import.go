@@ -65,7 +65,7 @@ func addRosterEntries(ctx context.Context, tx *store.Tx, rows []api.RosterRow) e
 	if err != nil {
 		return err
 	}
-	if _, err := access.LockViewer(ctx, tx, claimantIDs...); err != nil {
+	if _, err := access.LockAdmin(ctx, tx, claimantIDs...); err != nil {
 		return err
 	}
 	if err := tx.ClaimRosterEntries(ctx, claimantIDs); err != nil {

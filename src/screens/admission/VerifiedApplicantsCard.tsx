@@ -28,7 +28,7 @@ export function VerifiedApplicantsCard({ count }: { count: number }) {
     <Card variant="highlight">
       <Layout gap="md">
         <Column fill={!isLargeText}>
-          <AppText variant="row">{formatCount(count, 'is verified', 'are verified')}</AppText>
+          <AppText variant="row">{formatCount(count, 'verified applicant')}</AppText>
           <AppText variant="secondary" color="textMuted">
             Matched to your roster
           </AppText>
