@@ -82,6 +82,7 @@ func buildEnvironment(locations storageLocations) map[string]string {
 		"SMTP_URL":                 "smtp://127.0.0.1",
 		"MAIL_FROM":                "Porchlight <hello@example.org>",
 		"BLOB_STORE_URL":           locations.blobStoreURL,
+		"REQUEST_TIMEOUT":          "2m",
 		"LOG_LEVEL":                "warn",
 		"SIGN_IN_CALLS_PER_MINUTE": "10000",
 	}

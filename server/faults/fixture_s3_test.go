@@ -49,10 +49,13 @@ func startS3Server(t *testing.T) *s3Server {
 		"-ip=127.0.0.1", "-ip.bind=127.0.0.1", "-master.telemetry=false", "-master.peers=none",
 		"-master.volumeSizeLimitMB=16", "-volume.max=32", "-volume.minFreeSpace=0",
 		"-filer.localSocket=filer.sock", "-s3.localSocket=s3.sock",
-		"-s3", "-s3.port.iceberg=0", fmt.Sprintf("-s3.port=%d", port),
+		"-s3", "-s3.port.iceberg=0",
 	}
-	for _, flag := range []string{"master.port", "master.port.grpc", "volume.port", "volume.port.grpc", "filer.port", "filer.port.grpc", "s3.port.grpc"} {
-		server.args = append(server.args, fmt.Sprintf("-%s=%d", flag, reservePort()))
+	for service, httpPort := range map[string]int{"master": reservePort(), "volume": reservePort(), "filer": reservePort(), "s3": port} {
+		grpcPort := reservePort()
+		server.args = append(server.args, fmt.Sprintf("-%s.port=%d", service, httpPort), fmt.Sprintf("-%s.port.grpc=%d", service, grpcPort))
+		// SeaweedFS has no flag for the path of this socket.
+		t.Cleanup(func() { os.Remove(fmt.Sprintf("/tmp/seaweedfs-%s-grpc-%d.sock", service, grpcPort)) })
 	}
 	server.client = s3.New(s3.Options{
 		BaseEndpoint:     &server.endpoint,
