@@ -15,3 +15,4 @@ CREATE TABLE reviews (
 
 CREATE INDEX reviews_subject_idx ON reviews (subject_id, created_at, id);
 CREATE INDEX reviews_listing_idx ON reviews (listing_id, created_at, id);
+CREATE INDEX reviews_author_idx ON reviews (author_id);

@@ -34,8 +34,6 @@ CREATE TABLE suspensions (
     reason text NOT NULL
 );
 
-ALTER TABLE audit_entries ADD COLUMN target_type report_target_type;
-
 CREATE INDEX members_name_idx ON members (normalize_search_text(name), id);
 CREATE INDEX members_search_idx ON members USING gin (normalize_search_text(name || ' ' || email) gin_trgm_ops);
 

@@ -34,7 +34,7 @@ WHERE member_id = @member_id AND read_at IS NULL
 SELECT count(*)::integer FROM visible_notifications(@viewer_id) WHERE read_at IS NULL;
 
 -- name: CountWaitingApplicants :one
-SELECT count(*)::integer FROM members WHERE status = 'pending' AND applied_at IS NOT NULL;
+SELECT count(*)::integer FROM applicants;
 
 -- name: GetNotificationRecipient :one
 SELECT members.email, members.status,

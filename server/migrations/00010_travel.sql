@@ -13,6 +13,4 @@ CREATE TABLE host_offers (
 );
 
 CREATE INDEX host_offers_listing_idx ON host_offers (listing_id);
-
-ALTER TABLE notifications ADD COLUMN offer_id uuid REFERENCES host_offers ON DELETE CASCADE;
-CREATE INDEX notifications_offer_idx ON notifications (offer_id) WHERE offer_id IS NOT NULL;
+CREATE INDEX host_offers_host_idx ON host_offers (host_id);

@@ -13,6 +13,7 @@ CREATE TABLE audit_entries (
     -- The member whom the action concerns.
     member_id uuid REFERENCES members,
     -- The record acted on, when it is not a member.
+    target_type report_target_type,
     target_id uuid,
     created_at timestamptz NOT NULL
 );

@@ -1,7 +1,4 @@
 -- +goose Up
-CREATE INDEX reviews_author_idx ON reviews (author_id);
-CREATE INDEX host_offers_host_idx ON host_offers (host_id);
-
 -- A member's export: one JSON document for each kind of record, or NULL where they have none.
 -- Columns are listed by name, so a new one stays out until it is added here. Of another member,
 -- a document holds at most the name.
