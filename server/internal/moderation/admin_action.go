@@ -21,13 +21,11 @@ func beginAdminAction(ctx context.Context, tx *store.Tx, memberID uuid.UUID) (db
 	if err := tx.LockAdminActions(ctx); err != nil {
 		return db.Member{}, err
 	}
-	members, err := access.LockViewer(ctx, tx, memberID)
+	members, err := access.LockAdmin(ctx, tx, memberID)
 	if err != nil {
 		return db.Member{}, err
 	}
-	if members[access.GetViewer(ctx).ID].Role != db.MemberRoleAdmin {
-		return db.Member{}, access.ErrAdminRequired
-	}
+
 	member, found := members[memberID]
 	if !found {
 		return db.Member{}, apperror.ErrNotFound

@@ -60,8 +60,10 @@ func (h *Handler) UnblockMember(ctx context.Context, request api.UnblockMemberRe
 		if err != nil || deletedRowCount == 0 {
 			return err
 		}
-		frame := api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}
-		return realtime.PublishFrame(ctx, tx, frame, viewerID, request.MemberID)
+		if err := realtime.PublishThreadsChange(ctx, tx, viewerID, request.MemberID); err != nil {
+			return err
+		}
+		return realtime.PublishBadgeChange(ctx, tx, viewerID, request.MemberID)
 	})
 }
 

@@ -124,3 +124,15 @@ func TestQueueIgnoresABlockOfTheAdmin(t *testing.T) {
 
 	f.admin.Get("/media/" + group.Reports[0].Snapshot.PhotoKeys[0]).RequireSuccess()
 }
+
+func TestUnblockUpdatesTheBadges(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	blocker, blocked := app.CreateMember("Elif Kaya"), app.CreateMember("Marcus Doyle")
+	app.InsertBlock(blocker, blocked)
+	socket := blocker.OpenSocket()
+
+	blocker.Delete("/blocks/" + blocked.ID.String()).RequireSuccess()
+
+	servertest.ReceiveFrame[api.BadgesChangedFrame](socket, api.BadgesChangedFrameTypeBadgesChanged)
+}

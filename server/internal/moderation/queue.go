@@ -17,11 +17,11 @@ const maxReportsPerGroup = 50
 
 func (h *Handler) ListReportGroups(ctx context.Context, request api.ListReportGroupsRequestObject) (api.ListReportGroupsResponseObject, error) {
 	viewerID := access.GetViewer(ctx).ID
-	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, int64(0))
+	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, uuid.Nil)
 	if err != nil {
 		return nil, err
 	}
-	targets, err := h.Store.ListOpenReportTargets(ctx, db.ListOpenReportTargetsParams{AdminID: viewerID, AfterSequence: page.After, RowLimit: page.RowLimit})
+	targets, err := h.Store.ListOpenReportTargets(ctx, db.ListOpenReportTargetsParams{AdminID: viewerID, AfterID: page.After, RowLimit: page.RowLimit})
 	if err != nil {
 		return nil, err
 	}
@@ -34,8 +34,8 @@ func (h *Handler) ListReportGroups(ctx context.Context, request api.ListReportGr
 	}
 	reportsByTarget := lo.GroupBy(reports, func(row db.ListOpenReportsRow) uuid.UUID { return row.Report.TargetID })
 
-	groups, nextCursor := pagination.BuildPage(page, targets, func(target db.ListOpenReportTargetsRow) (api.ReportGroup, int64) {
-		return buildReportGroup(viewerID, target, reportsByTarget[target.TargetID]), target.Sequence
+	groups, nextCursor := pagination.BuildPage(page, targets, func(target db.ListOpenReportTargetsRow) (api.ReportGroup, uuid.UUID) {
+		return buildReportGroup(viewerID, target, reportsByTarget[target.TargetID]), target.ID
 	})
 	// Another admin may have resolved a target between the two queries.
 	groups = lo.Filter(groups, func(group api.ReportGroup, _ int) bool { return len(group.Reports) > 0 })

@@ -5,8 +5,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porchlight/internal/api"
+	"porchlight/internal/pagination"
 	"porchlight/internal/servertest"
 )
 
@@ -43,4 +45,18 @@ func TestReportUpdatesTheAdminsBadges(t *testing.T) {
 	f.reporter.CreateReport(api.ReportTargetTypeMember, f.author.ID)
 
 	servertest.ReceiveFrame[api.BadgesChangedFrame](socket, api.BadgesChangedFrameTypeBadgesChanged)
+}
+
+func TestQueueCursorHoldsOnlyTheIDOfAListedReport(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	admin, reporter := app.CreateAdmin("Amara Okafor"), app.CreateMember("Elif Kaya")
+	reporter.CreateReport(api.ReportTargetTypeMember, app.CreateMember("Marcus Doyle").ID)
+	reporter.CreateReport(api.ReportTargetTypeMember, app.CreateMember("Tom Visser").ID)
+
+	queue := servertest.Decode[api.ReportGroupPage](admin.Get("/admin/reports?limit=1"))
+
+	nextPage, err := pagination.ParsePage(queue.NextCursor, nil, uuid.Nil)
+	require.NoError(t, err)
+	assert.Equal(t, queue.Items[0].ID, nextPage.After)
 }

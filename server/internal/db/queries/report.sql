@@ -48,15 +48,17 @@ WHERE NOT EXISTS (
 SELECT count(DISTINCT target_id)::integer FROM reports WHERE state = 'open' AND reported_member_id <> @admin_id;
 
 -- name: ListOpenReportTargets :many
--- Each target is represented by its oldest open report.
-SELECT oldest.sequence, oldest.target_type, oldest.target_id, sqlc.embed(member_summaries),
+-- Each target is represented by its oldest open report. The cursor is its ID, because gaps between
+-- sequence numbers would tell an admin when a report about them was filed.
+SELECT oldest.id, oldest.target_type, oldest.target_id, sqlc.embed(member_summaries),
     EXISTS (
         SELECT FROM report_targets AS target
         WHERE target.target_type = oldest.target_type AND target.id = oldest.target_id AND target.is_removable
     ) AS is_removable
 FROM reports AS oldest
 JOIN member_summaries ON member_summaries.id = oldest.reported_member_id
-WHERE oldest.state = 'open' AND oldest.reported_member_id <> @admin_id AND oldest.sequence > @after_sequence
+WHERE oldest.state = 'open' AND oldest.reported_member_id <> @admin_id
+  AND oldest.sequence > coalesce((SELECT previous.sequence FROM reports AS previous WHERE previous.id = @after_id::uuid), 0)
   AND NOT EXISTS (
       SELECT FROM reports AS earlier
       WHERE earlier.state = 'open' AND earlier.target_id = oldest.target_id AND earlier.sequence < oldest.sequence)
