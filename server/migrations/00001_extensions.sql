@@ -11,3 +11,9 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
 AS $$ BEGIN RETURN lower(public.unaccent('public.unaccent', value)); END $$;
 -- +goose StatementEnd
+
+-- A LIKE pattern that escapes \, % and _, and lets anything stand between the words of value.
+CREATE FUNCTION build_search_pattern(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT '%' || replace(regexp_replace(normalize_search_text(value), '[\\%_]', '\\\&', 'g'), ' ', '%') || '%'
+$$;

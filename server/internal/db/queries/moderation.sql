@@ -5,7 +5,6 @@ SELECT pg_advisory_xact_lock(hashtext('admin_actions'));
 SELECT EXISTS (SELECT FROM members WHERE status = 'approved' AND id <> @member_id);
 
 -- name: SearchManagedMembers :many
--- The pattern escapes \, % and _, and lets anything stand between the words of search_text.
 SELECT sqlc.embed(members), suspensions.reason AS suspension_reason,
     (members.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS is_blocked
 FROM members
@@ -13,8 +12,7 @@ LEFT JOIN suspensions ON suspensions.member_id = members.id AND members.status =
 WHERE members.status <> 'deleted' AND (members.status <> 'pending' OR members.applied_at IS NOT NULL)
   AND (sqlc.narg(status)::member_status IS NULL OR members.status = sqlc.narg(status))
   AND (sqlc.narg(role)::member_role IS NULL OR members.role = sqlc.narg(role))
-  AND normalize_search_text(members.name || ' ' || members.email) LIKE
-      '%' || replace(regexp_replace(normalize_search_text(@search_text::text), '[\\%_]', '\\\&', 'g'), ' ', '%') || '%'
+  AND normalize_search_text(members.name || ' ' || members.email) LIKE build_search_pattern(@search_text::text)
   AND (normalize_search_text(members.name), members.id) > (
       coalesce((SELECT normalize_search_text(previous.name) FROM members AS previous WHERE previous.id = @after_id::uuid), ''),
       @after_id::uuid)
