@@ -6,9 +6,17 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'index', 'sibling']],
+          'newlines-between': 'always',
+        },
+      ],
       // The compiler checks imports, and these rules parse every dependency again.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -1,9 +1,9 @@
 import { useStackNavigation } from '@/navigation/stack';
+import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
+import { useViewer } from '@/stores/session';
 
 import { MenuGroup } from './MenuGroup';
 import { MenuRow } from './MenuRow';
-import { useConfirmedSignOut } from '@/hooks/use-confirmed-sign-out';
-import { useViewer } from '@/stores/session';
 
 /** What a member without access to the tabs can still do. */
 export function AccountLinks() {

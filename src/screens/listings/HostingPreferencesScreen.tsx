@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { queryClient } from '@/api';
 import { type HostingPreferences, updateHostingPreferences } from '@/api/generated';
@@ -13,7 +14,6 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { formatCount } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
-import { useEffect } from 'react';
 
 import { getBounds } from './get-bounds';
 import { invalidateListings } from './invalidate-listings';
