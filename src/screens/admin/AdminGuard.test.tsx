@@ -13,7 +13,7 @@ function GuardedScreen() {
   );
 }
 
-it.each([
+test.each([
   ['admin', 'Report queue'],
   ['member', 'For admins only'],
 ] as const)('shows the role %s “%s”', (role, expectedText) => {

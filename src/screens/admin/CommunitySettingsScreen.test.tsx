@@ -7,7 +7,7 @@ import { CommunitySettingsScreen } from './CommunitySettingsScreen';
 const settings = { name: 'Meridian Fellows', rules: 'Be kind.' };
 const viewer = { community: { ...settings, contactEmail: 'admins@example.org' } };
 
-it('omits a cleared contact address', async () => {
+test('omits a cleared contact address', async () => {
   apiMock.onPut('/admin/community').reply(200, settings);
   const { getRouteName } = renderScreen(CommunitySettingsScreen, { viewer });
 
@@ -18,7 +18,7 @@ it('omits a cleared contact address', async () => {
   expect(getRequestBodies('put', '/admin/community')).toEqual([settings]);
 });
 
-it('rejects a malformed contact address', async () => {
+test('rejects a malformed contact address', async () => {
   renderScreen(CommunitySettingsScreen, { viewer });
 
   await userEvent.paste(screen.getByLabelText('Contact address'), 'admins');

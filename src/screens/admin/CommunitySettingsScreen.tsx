@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { invalidateTags } from '@/api';
-import type { CommunityInput } from '@/api/generated';
-import { updateCommunityMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { type CommunityInput, updateCommunity } from '@/api/generated';
 import { zCommunityInput } from '@/api/generated/zod.gen';
 import { FormScreen, FormTextField, useZodForm } from '@/components/form';
 import { Header } from '@/components/Header';
@@ -13,7 +10,6 @@ import { setViewer, useViewer } from '@/stores/session';
 export function CommunitySettingsScreen() {
   const navigation = useStackNavigation();
   const viewer = useViewer();
-  const mutation = useMutation(updateCommunityMutation());
   const form = useZodForm(
     zCommunityInput,
     { contactEmail: '', ...viewer.community },
@@ -21,7 +17,8 @@ export function CommunitySettingsScreen() {
   );
 
   async function saveCommunity(body: CommunityInput) {
-    setViewer({ ...viewer, community: await mutation.mutateAsync({ body }) });
+    const { data: community } = await updateCommunity({ body });
+    setViewer({ ...viewer, community });
     void invalidateTags('moderation');
     showToast('Community settings saved');
     navigation.goBack();

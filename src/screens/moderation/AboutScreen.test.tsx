@@ -6,7 +6,7 @@ import { AboutScreen } from './AboutScreen';
 
 const community = { name: 'Meridian Fellows', rules: 'Be kind.\nStays are free.' };
 
-it.each(['Meridian Fellows', 'Stays are free.', 'admins@example.org', 'GeoNames', 'CC BY 4.0'])(
+test.each(['Meridian Fellows', 'Stays are free.', 'admins@example.org', 'GeoNames', 'CC BY 4.0'])(
   'shows “%s”',
   (text) => {
     renderScreen(AboutScreen, {
@@ -17,7 +17,7 @@ it.each(['Meridian Fellows', 'Stays are free.', 'admins@example.org', 'GeoNames'
   },
 );
 
-it('omits the contact row if the community has no address', () => {
+test('omits the contact row if the community has no address', () => {
   renderScreen(AboutScreen, { viewer: { community } });
 
   expect(screen.queryByText('Email the admins')).not.toBeOnTheScreen();

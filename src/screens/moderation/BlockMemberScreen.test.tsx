@@ -17,19 +17,19 @@ function renderPreview(overrides: Partial<BlockPreview> = {}) {
   return renderScreen(BlockMemberScreen, { params: { memberId: member.id } });
 }
 
-it('counts the stays that the block cancels', async () => {
+test('counts the stays that the block cancels', async () => {
   renderPreview({ cancelledRequests: [buildStayRequest()] });
 
   expect(await screen.findByText('1 stay will be cancelled')).toBeOnTheScreen();
 });
 
-it('says that a stay in progress continues', async () => {
+test('says that a stay in progress continues', async () => {
   renderPreview({ hasStayInProgress: true });
 
   expect(await screen.findByText(/current stay with Marcus continues/)).toBeOnTheScreen();
 });
 
-it('drops the blocked member’s cached profile', async () => {
+test('drops the blocked member’s cached profile', async () => {
   const profileKey = getMemberProfileQueryKey({ path: { memberId: member.id } });
   queryClient.setQueryData(profileKey, { member });
   apiMock.onPut('/blocks/member-2').reply(204);

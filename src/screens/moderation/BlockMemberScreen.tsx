@@ -5,7 +5,7 @@ import type { BlockPreview } from '@/api/generated';
 import { blockMemberMutation, getBlockPreviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Card } from '@/components/Card';
 import { Footer } from '@/components/Footer';
-import { FieldError, SubmitButton } from '@/components/form';
+import { SubmitButton, SubmitMessages } from '@/components/form';
 import { Header } from '@/components/Header';
 import { MemberRow } from '@/components/MemberRow';
 import { MenuGroup } from '@/components/MenuGroup';
@@ -67,7 +67,7 @@ function BlockConfirmation({ member, cancelledRequests, hasStayInProgress }: Blo
 
   const footer = (
     <Footer>
-      <FieldError announce message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
+      <SubmitMessages errorMessage={mutation.error ? getErrorMessage(mutation.error) : undefined} />
       <SubmitButton
         label={`Block ${firstName}`}
         variant="dangerFilled"

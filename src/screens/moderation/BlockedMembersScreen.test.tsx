@@ -12,7 +12,7 @@ async function openConfirmation() {
   await userEvent.press(await screen.findByRole('button', { name: 'Unblock Marcus Doyle' }));
 }
 
-it('removes an unblocked member from the list', async () => {
+test('removes an unblocked member from the list', async () => {
   await openConfirmation();
   apiMock.onDelete('/blocks/member-2').reply(204);
   apiMock.onGet(/^\/blocks/).reply(200, { items: [] });
@@ -22,7 +22,7 @@ it('removes an unblocked member from the list', async () => {
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
 
-it('keeps the block if the confirmation is cancelled', async () => {
+test('keeps the block if the confirmation is cancelled', async () => {
   await openConfirmation();
 
   await userEvent.press(await screen.findByRole('button', { name: 'Cancel' }));

@@ -10,10 +10,11 @@ import { MemberRow } from '@/components/MemberRow';
 import { PagedList } from '@/components/PagedList';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Screen } from '@/components/Screen';
+import { type ConfirmedAction, useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { formatTimeAgo, getFirstName } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
-import { type ConfirmedAction, useConfirmedAction } from './use-confirmed-action';
+import { refreshContent } from './refresh-content';
 
 export function BlockedMembersScreen() {
   const { navigate } = useStackNavigation();
@@ -51,7 +52,7 @@ function buildUnblockAction({ id: memberId, name }: Block): ConfirmedAction {
 
 function BlockCard({ block }: { block: Block }) {
   const { navigate } = useStackNavigation();
-  const [runAction, isRunning] = useConfirmedAction();
+  const [runAction, isRunning] = useConfirmedAction(refreshContent);
   return (
     <Card>
       <Column gap="md">

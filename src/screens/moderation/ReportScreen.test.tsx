@@ -11,7 +11,7 @@ async function sendReport(reason: string) {
   await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
 
-it('sends the reason and the details', async () => {
+test('sends the reason and the details', async () => {
   apiMock.onPost('/reports').reply(204);
   renderScreen(ReportScreen, { params });
 
@@ -24,7 +24,7 @@ it('sends the reason and the details', async () => {
   ]);
 });
 
-it('requires a reason', async () => {
+test('requires a reason', async () => {
   renderScreen(ReportScreen, { params });
 
   await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
@@ -32,7 +32,7 @@ it('requires a reason', async () => {
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
-it('requires details when no listed reason fits', async () => {
+test('requires details when no listed reason fits', async () => {
   renderScreen(ReportScreen, { params });
 
   await sendReport('Something else');
@@ -40,7 +40,7 @@ it('requires details when no listed reason fits', async () => {
   expect(await screen.findByText('Tell the admins what happened.')).toBeOnTheScreen();
 });
 
-it('points to the emergency number for a safety report', async () => {
+test('points to the emergency number for a safety report', async () => {
   renderScreen(ReportScreen, { params });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Unsafe or threatening' }));
@@ -48,7 +48,7 @@ it('points to the emergency number for a safety report', async () => {
   expect(screen.getByText(/emergency number/)).toBeOnTheScreen();
 });
 
-it('keeps the details after a failure', async () => {
+test('keeps the details after a failure', async () => {
   apiMock.onPost('/reports').reply(500, buildErrorBody('internal_error'));
   renderScreen(ReportScreen, { params });
 
@@ -59,7 +59,7 @@ it('keeps the details after a failure', async () => {
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Asked for 40 euros.');
 });
 
-it('offers to block a reported member', async () => {
+test('offers to block a reported member', async () => {
   apiMock.onPost('/reports').reply(204);
   const { onNavigate } = renderScreen(ReportScreen, { params });
   await sendReport('Harassment or hate');

@@ -25,7 +25,7 @@ async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-it('filters by status', async () => {
+test('filters by status', async () => {
   apiMock.onGet('/admin/members?status=suspended').reply(200, { items: [] });
   renderList();
 
@@ -34,7 +34,7 @@ it('filters by status', async () => {
   expect(await screen.findByText('Nobody under Suspended')).toBeOnTheScreen();
 });
 
-it('makes a member an admin after a confirmation', async () => {
+test('makes a member an admin after a confirmation', async () => {
   apiMock.onPut(`${MEMBER_PATH}/role`).reply(204);
   renderList();
 
@@ -44,7 +44,7 @@ it('makes a member an admin after a confirmation', async () => {
   expect(getRequestBodies('put', `${MEMBER_PATH}/role`)).toEqual([{ role: 'admin' }]);
 });
 
-it('reinstates a suspended member', async () => {
+test('reinstates a suspended member', async () => {
   apiMock.onPost(`${MEMBER_PATH}/reinstate`).reply(204);
   renderList({ status: 'suspended' });
 
@@ -53,7 +53,7 @@ it('reinstates a suspended member', async () => {
   expect(await screen.findByText('Marcus is reinstated')).toBeOnTheScreen();
 });
 
-it('approves a rejected applicant', async () => {
+test('approves a rejected applicant', async () => {
   apiMock.onPost(`${MEMBER_PATH}/approve-rejected`).reply(204);
   renderList({ status: 'rejected' });
 
@@ -62,7 +62,7 @@ it('approves a rejected applicant', async () => {
   expect(await screen.findByText('Marcus is approved')).toBeOnTheScreen();
 });
 
-it('tells the last admin to appoint another before stepping down', async () => {
+test('tells the last admin to appoint another before stepping down', async () => {
   apiMock.onPut(`${MEMBER_PATH}/role`).reply(409, buildErrorBody('last_admin'));
   renderList({ role: 'admin' }, 'member-2');
 

@@ -12,8 +12,6 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { ManagedMemberCard } from './ManagedMemberCard';
 
-const SEARCH_DELAY_MS = 150;
-
 const filters = [
   { label: 'All', query: {} },
   { label: 'Admins', query: { role: 'admin' } },
@@ -25,7 +23,7 @@ const filters = [
 export function MemberList() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof filters)[number]>(filters[0]);
-  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const searchTerm = useDebouncedValue(searchText.trim());
   const members = usePagedQuery({
     ...listManagedMembersInfiniteOptions({ query: { q: searchTerm || undefined, ...filter.query } }),
     placeholderData: keepPreviousData,

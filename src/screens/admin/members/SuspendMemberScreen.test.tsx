@@ -23,7 +23,7 @@ async function submitReason() {
   await userEvent.press(screen.getByRole('button', { name: 'Suspend Marcus' }));
 }
 
-it.each([
+test.each([
   ['the member list', undefined, SUSPEND_PATH],
   ['a report', 'report-1', '/admin/reports/report-1/remove'],
 ])('suspends from %s', async (_, reportId, path) => {
@@ -37,7 +37,7 @@ it.each([
   expect(getRequestBodies('post', path)).toEqual([{ reason, cancelsStaysInProgress: false }]);
 });
 
-it('requires a confirmation during a stay', async () => {
+test('requires a confirmation during a stay', async () => {
   mockPreview([currentStay]);
   renderScreen(SuspendMemberScreen, { params: { memberId: 'member-2' } });
 
@@ -46,7 +46,7 @@ it('requires a confirmation during a stay', async () => {
   expect(await screen.findByText('Confirm this, or wait until the stay is over.')).toBeOnTheScreen();
 });
 
-it('sends the confirmation', async () => {
+test('sends the confirmation', async () => {
   mockPreview([currentStay]);
   apiMock.onPost(SUSPEND_PATH).reply(204);
   renderScreen(SuspendMemberScreen, { params: { memberId: 'member-2' } });
@@ -58,7 +58,7 @@ it('sends the confirmation', async () => {
   expect(getRequestBodies('post', SUSPEND_PATH)).toEqual([{ reason, cancelsStaysInProgress: true }]);
 });
 
-it('warns of a stay that began after the form opened', async () => {
+test('warns of a stay that began after the form opened', async () => {
   mockPreview([]);
   apiMock.onPost(SUSPEND_PATH).reply(409, buildErrorBody('stay_in_progress'));
   renderScreen(SuspendMemberScreen, { params: { memberId: 'member-2' } });

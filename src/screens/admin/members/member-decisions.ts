@@ -1,6 +1,6 @@
 import { approveRejectedMember, type ManagedMember, reinstateMember, setMemberRole } from '@/api/generated';
+import type { ConfirmedAction } from '@/hooks/use-confirmed-action';
 import { getFirstName } from '@/lib/format';
-import type { ConfirmedAction } from '@/screens/moderation/use-confirmed-action';
 
 export function buildPromotion({ id: memberId, name }: ManagedMember): ConfirmedAction {
   return {

@@ -1,7 +1,8 @@
 import type { ManagedMember } from '@/api/generated';
 import { type SheetAction, showActionSheet } from '@/components/overlay';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useStackNavigation } from '@/navigation/stack';
-import { useConfirmedAction } from '@/screens/moderation/use-confirmed-action';
+import { refreshContent } from '@/screens/moderation/refresh-content';
 import { useViewer } from '@/stores/session';
 
 import {
@@ -14,7 +15,7 @@ import {
 
 export function useMemberMenu(member: ManagedMember) {
   const { navigate } = useStackNavigation();
-  const [runAction, isBusy] = useConfirmedAction();
+  const [runAction, isBusy] = useConfirmedAction(refreshContent);
   const memberId = member.id;
   const isViewer = useViewer().id === memberId;
 

@@ -2,20 +2,21 @@ import type { ReportGroup } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Notice } from '@/components/Notice';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useStackNavigation } from '@/navigation/stack';
-import { useConfirmedAction } from '@/screens/moderation/use-confirmed-action';
+import { refreshContent } from '@/screens/moderation/refresh-content';
 
 import { buildDismissal, prepareRemoval } from './report-decisions';
 
 export function ReportActions({ group }: { group: ReportGroup }) {
   const { navigate } = useStackNavigation();
-  const [runDismissal, isDismissing] = useConfirmedAction();
-  const [runRemoval, isRemoving] = useConfirmedAction();
+  const [runDismissal, isDismissing] = useConfirmedAction(refreshContent);
+  const [runRemoval, isRemoving] = useConfirmedAction(refreshContent);
   const isMember = group.targetType === 'member';
 
   function removeTarget() {
     if (isMember) navigate('SuspendMember', { memberId: group.targetId, reportId: group.id });
-    else runRemoval(() => prepareRemoval(group));
+    else void runRemoval(prepareRemoval(group));
   }
 
   return (

@@ -1,7 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { CancellationPreview, ReportGroup } from '@/api/generated';
-import { apiMock, buildErrorBody, buildMemberSummary, getRequestBodies, renderScreen } from '@/testing';
+import {
+  apiMock,
+  buildErrorBody,
+  buildMemberSummary,
+  getRequestBodies,
+  pressButton,
+  renderScreen,
+} from '@/testing';
 
 import { ReportList } from './ReportList';
 
@@ -33,11 +40,7 @@ function renderQueue(overrides: Partial<ReportGroup> = {}) {
   return renderScreen(ReportList, { viewer: { role: 'admin' } });
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-it('cancels a stay in progress only after a warning that names it', async () => {
+test('cancels a stay in progress only after a warning that names it', async () => {
   const preview: CancellationPreview = {
     pendingCount: 1,
     upcomingCount: 1,
@@ -55,7 +58,7 @@ it('cancels a stay in progress only after a warning that names it', async () => 
   expect(getRequestBodies('post', `${REPORT_PATH}/remove`)).toEqual([{ cancelsStaysInProgress: true }]);
 });
 
-it('explains a conflict with another admin and refreshes the queue', async () => {
+test('explains a conflict with another admin and refreshes the queue', async () => {
   apiMock.onPost(`${REPORT_PATH}/dismiss`).reply(409, buildErrorBody('report_already_resolved'));
   renderQueue();
 
@@ -66,7 +69,7 @@ it('explains a conflict with another admin and refreshes the queue', async () =>
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
 });
 
-it('opens the suspension form for a reported member', async () => {
+test('opens the suspension form for a reported member', async () => {
   const { onNavigate } = renderQueue({ targetType: 'member' });
 
   await pressButton('Suspend');
@@ -74,7 +77,7 @@ it('opens the suspension form for a reported member', async () => {
   expect(onNavigate).toHaveBeenCalledWith('SuspendMember', { memberId: 'target-1', reportId: 'report-1' });
 });
 
-it('offers no removal of a deleted target', async () => {
+test('offers no removal of a deleted target', async () => {
   renderQueue({ removable: false });
 
   await screen.findByText('This listing is already gone.');

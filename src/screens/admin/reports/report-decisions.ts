@@ -1,6 +1,6 @@
 import { dismissReport, getRemovalPreview, removeReportTarget, type ReportGroup } from '@/api/generated';
+import type { ConfirmedAction } from '@/hooks/use-confirmed-action';
 import { capitalizeFirstLetter, getFirstName } from '@/lib/format';
-import type { ConfirmedAction } from '@/screens/moderation/use-confirmed-action';
 
 import { describeCancellations, describeStaysInProgress } from '../describe-cancellations';
 
