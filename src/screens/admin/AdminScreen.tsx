@@ -16,10 +16,13 @@ import { MemberList } from './members/MemberList';
 import { ReportList } from './reports/ReportList';
 import { useLiveReportCount } from './reports/use-report-groups';
 
+const sections = ['applicants', 'reports', 'members'] as const;
+
 export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
   const styles = useStyles();
   const { community } = useViewer();
-  const section = route.params?.section ?? 'applicants';
+  // A deep link may name an unknown section.
+  const section = sections.find((name) => name === route.params?.section) ?? 'applicants';
   const applicantCount = useApplicantCount();
   const reportCount = useLiveReportCount();
   const subtitle = applicantCount

@@ -68,3 +68,9 @@ test('offers to block a reported member', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('BlockMember', { memberId: 'member-2' });
 });
+
+test('explains a link that has no parameters', () => {
+  renderScreen(ReportScreen);
+
+  expect(screen.getByText('This link is incomplete')).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import * as z from 'zod';
 
 import { createReportMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { zReportInput } from '@/api/generated/zod.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer } from '@/components/Footer';
@@ -9,12 +11,30 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { playSuccessHaptic } from '@/lib/haptics';
-import type { ScreenProps } from '@/navigation/stack';
+import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
 
 import { ReportForm } from './ReportForm';
 
-export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
-  const { targetType, targetId } = route.params;
+const zReportTarget = zReportInput.pick({ targetType: true }).extend({ targetId: z.string() });
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  // A deep link may omit or misspell the parameters.
+  const target = zReportTarget.safeParse(route.params).data;
+  if (target) return <ReportSteps {...target} />;
+
+  return (
+    <Screen header={<Header back="close" title="Report" />}>
+      <EmptyState
+        icon="link-outline"
+        title="This link is incomplete"
+        message="Open the menu of what you want to report, and choose Report."
+      />
+    </Screen>
+  );
+}
+
+function ReportSteps({ targetType, targetId }: z.infer<typeof zReportTarget>) {
+  const navigation = useStackNavigation();
   const mutation = useMutation({ ...createReportMutation(), onSuccess: playSuccessHaptic });
   useAnnouncement(mutation.isSuccess ? 'Report sent' : undefined);
   const header = <Header back="close" title={`Report ${targetType}`} subtitle="Only admins will read this" />;
