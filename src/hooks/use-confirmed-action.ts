@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@/api';
 import { confirmAction, showErrorToast, showToast } from '@/components/overlay';
 import type { ConfirmationOptions } from '@/components/overlay/overlay-store';
 
@@ -10,8 +11,8 @@ export type ConfirmedAction = {
 };
 
 /**
- * Confirms an action, sends it and reports the result. It calls `refreshData` after a failure too, because
- * a refusal usually means stale data. Pass a promise for an action whose wording must be fetched.
+ * Confirms an action, sends it and reports the result. It calls `refreshData` after a refusal too, which
+ * usually means stale data. Pass a promise for an action whose wording must be fetched.
  */
 export function useConfirmedAction(refreshData: () => Promise<unknown>) {
   return useExclusiveAction(async (action: ConfirmedAction | Promise<ConfirmedAction>) => {
@@ -22,6 +23,7 @@ export function useConfirmedAction(refreshData: () => Promise<unknown>) {
       if (successMessage) showToast(successMessage);
     } catch (error) {
       showErrorToast(error);
+      if (hasErrorCode(error, 'network_error')) return;
     }
     await refreshData();
   });
