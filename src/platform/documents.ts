@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   name: string;
   byteCount: number;
   /** Call it at most once. */

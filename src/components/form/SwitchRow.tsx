@@ -46,8 +46,10 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
         <RowLabel label={label} description={description} />
       </AppPressable>
       <Switch
-        // The native switch ignores `aria-label`.
+        // The native switch ignores `aria-*` props.
+        accessible
         accessibilityLabel={label}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={toggleValue}
         disabled={disabled}
