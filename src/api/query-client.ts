@@ -41,6 +41,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** For data that must never come from a cache: it stays off the disk and leaves memory with its screen. */
+export const uncachedQueryOptions = { staleTime: 0, gcTime: 0, meta: { persist: false } };
+
 /** Selects the queries of the operations that have one of `tags` in openapi.yaml. */
 export function buildTagFilter(...tags: string[]): QueryFilters {
   return {

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 
-export function useDebouncedValue<Value>(value: Value, delayMs = 150) {
+const DELAY_MS = 150;
+
+export function useDebouncedValue<Value>(value: Value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value]);
 
   return debouncedValue;
 }

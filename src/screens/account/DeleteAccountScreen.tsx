@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
+import { uncachedQueryOptions } from '@/api';
 import { deleteAccount, type DeletionInput, type DeletionPreview } from '@/api/generated';
 import { getDeletionPreviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { zDeletionInput } from '@/api/generated/zod.gen';
@@ -16,7 +17,6 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SkeletonBlock, SkeletonLine } from '@/components/Skeleton';
 import { useStackNavigation } from '@/navigation/stack';
 import { useAdapters } from '@/platform';
-import { previewOptions } from '@/screens/moderation/preview-options';
 import { clearSession } from '@/stores/session';
 
 import { DeletionEffects } from './DeletionEffects';
@@ -34,7 +34,11 @@ const skeleton = (
 
 export function DeleteAccountScreen() {
   // The preview refetches on each return, because the member may have appointed an admin or cancelled a stay.
-  const query = useQuery({ ...getDeletionPreviewOptions(), ...previewOptions, enabled: useIsFocused() });
+  const query = useQuery({
+    ...getDeletionPreviewOptions(),
+    ...uncachedQueryOptions,
+    enabled: useIsFocused(),
+  });
   return (
     <QueryScreen query={query} header={header} skeleton={skeleton}>
       {(preview) => (preview.needsSuccessor ? <SuccessorPrompt /> : <DeletionForm preview={preview} />)}

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { buildApiUrl, buildAuthHeaders } from '@/api';
 import type { ExportAccountData } from '@/api/generated';
 import { Footer } from '@/components/Footer';
-import { FieldError, PrivacyNote, SubmitButton } from '@/components/form';
+import { PrivacyNote, SubmitButton, SubmitMessages } from '@/components/form';
 import { Header } from '@/components/Header';
 import { MenuGroup } from '@/components/MenuGroup';
 import { MenuRow } from '@/components/MenuRow';
@@ -37,7 +37,7 @@ export function ExportDataScreen() {
 
   const footer = (
     <Footer>
-      <FieldError announce message={mutation.isError ? FAILURE_MESSAGE : undefined} />
+      <SubmitMessages errorMessage={mutation.isError ? FAILURE_MESSAGE : undefined} />
       <SubmitButton
         label="Export and share"
         icon="share-outline"

@@ -82,7 +82,8 @@ function DecisionButtons({ applicant }: { applicant: Applicant }) {
           confirmLabel: 'Approve anyway',
         }
       : undefined,
-    sendRequest: () => approveMember({ path }).then(() => `${firstName} is approved`),
+    sendRequest: () => approveMember({ path }),
+    successMessage: `${firstName} is approved`,
   });
   const [rejectApplicant, isRejecting] = useAdmissionAction({
     confirmation: {
@@ -91,7 +92,8 @@ function DecisionButtons({ applicant }: { applicant: Applicant }) {
       confirmLabel: 'Reject application',
       destructive: true,
     },
-    sendRequest: () => rejectMember({ path }).then(() => `${firstName}’s application is rejected`),
+    sendRequest: () => rejectMember({ path }),
+    successMessage: `${firstName}’s application is rejected`,
   });
 
   return (

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Applicant } from '@/api/generated';
-import { apiMock, buildErrorBody, renderScreen } from '@/testing';
+import { apiMock, buildErrorBody, pressButton, renderScreen } from '@/testing';
 
 import { ApplicantList } from './ApplicantList';
 
@@ -27,10 +27,6 @@ async function renderQueue(overrides: Partial<Applicant> = {}) {
   apiMock.onGet(/^\/admin\/applicants/).reply(200, { items: [], totalCount: 0, verifiedCount: 0 });
   renderScreen(ApplicantList, { viewer: { role: 'admin' } });
   await screen.findByText(applicant.email);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('approving takes one tap and removes the applicant', async () => {

@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { AppText } from '@/components/AppText';
+import { showToast } from '@/components/overlay';
 import { formatCount } from '@/lib/format';
 import { useTheme } from '@/theme';
 
@@ -20,7 +21,7 @@ export function VerifiedApplicantsCard({ count }: { count: number }) {
     },
     async sendRequest() {
       const { data } = await approveVerifiedApplicants();
-      return `${formatCount(data.approvedCount, 'applicant')} approved`;
+      showToast(`${formatCount(data.approvedCount, 'applicant')} approved`);
     },
   });
 

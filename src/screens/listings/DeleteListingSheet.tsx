@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api';
+import { getErrorMessage, uncachedQueryOptions } from '@/api';
 import type { OwnListingSummary, StayRequestSummary } from '@/api/generated';
 import {
   deleteListingMutation,
@@ -30,8 +30,7 @@ export function DeleteListingSheet({ listing, onClose }: DeleteListingSheetProps
   // The host confirms against the current requests, never a cached list.
   const preview = useQuery({
     ...getListingDeletionPreviewOptions({ path }),
-    gcTime: 0,
-    meta: { persist: false },
+    ...uncachedQueryOptions,
   });
   const deletion = useMutation({
     ...deleteListingMutation(),

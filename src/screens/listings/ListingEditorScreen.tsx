@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { uncachedQueryOptions } from '@/api';
 import { getOwnListingOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Header } from '@/components/Header';
 import { Column, Row } from '@/components/Layout';
@@ -23,8 +24,7 @@ function SavedListingEditor({ listingId, initialStep }: { listingId: string; ini
   // The response holds the exact address, so it stays off the disk and leaves memory with this screen.
   const query = useQuery({
     ...getOwnListingOptions({ path: { listingId } }),
-    gcTime: 0,
-    meta: { persist: false },
+    ...uncachedQueryOptions,
   });
   return (
     <QueryScreen

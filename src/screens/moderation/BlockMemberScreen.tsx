@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api';
+import { getErrorMessage, uncachedQueryOptions } from '@/api';
 import type { BlockPreview } from '@/api/generated';
 import { blockMemberMutation, getBlockPreviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Card } from '@/components/Card';
@@ -20,7 +20,6 @@ import { StayRequestCard } from '@/components/StayRequestCard';
 import { formatCount, getFirstName } from '@/lib/format';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
 
-import { previewOptions } from './preview-options';
 import { refreshContent } from './refresh-content';
 
 const header = <Header back="close" title="Block member" subtitle="You can unblock under Privacy" />;
@@ -34,7 +33,7 @@ const skeleton = (
 
 export function BlockMemberScreen({ route }: ScreenProps<'BlockMember'>) {
   const { memberId } = route.params;
-  const query = useQuery({ ...getBlockPreviewOptions({ path: { memberId } }), ...previewOptions });
+  const query = useQuery({ ...getBlockPreviewOptions({ path: { memberId } }), ...uncachedQueryOptions });
   return (
     <QueryScreen
       query={query}

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/api';
+import { hasErrorCode, uncachedQueryOptions } from '@/api';
 import { removeReportTarget, suspendMember, type SuspensionInput } from '@/api/generated';
 import { getSuspensionPreviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Header } from '@/components/Header';
@@ -9,7 +9,6 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { getFirstName } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/stack';
-import { previewOptions } from '@/screens/moderation/preview-options';
 import { refreshContent } from '@/screens/moderation/refresh-content';
 
 import { SuspensionForm } from './SuspensionForm';
@@ -18,7 +17,7 @@ const skeleton = [240, 150].map((height) => <SkeletonBlock key={height} height={
 
 export function SuspendMemberScreen({ navigation, route }: ScreenProps<'SuspendMember'>) {
   const { memberId, reportId } = route.params;
-  const query = useQuery({ ...getSuspensionPreviewOptions({ path: { memberId } }), ...previewOptions });
+  const query = useQuery({ ...getSuspensionPreviewOptions({ path: { memberId } }), ...uncachedQueryOptions });
   const mutation = useMutation({
     mutationFn: (body: SuspensionInput) =>
       reportId

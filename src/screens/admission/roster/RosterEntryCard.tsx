@@ -16,8 +16,8 @@ export function RosterEntryCard({ entry }: { entry: RosterEntry }) {
       confirmLabel: 'Remove from roster',
       destructive: true,
     },
-    sendRequest: () =>
-      removeRosterEntry({ path: { entryId: entry.id } }).then(() => 'Removed from the roster'),
+    sendRequest: () => removeRosterEntry({ path: { entryId: entry.id } }),
+    successMessage: 'Removed from the roster',
   });
 
   const removeButton = (

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
-import { FieldError, SubmitButton } from '@/components/form';
+import { SubmitButton, SubmitMessages } from '@/components/form';
 import { Header } from '@/components/Header';
 import { showToast } from '@/components/overlay';
 import { Screen } from '@/components/Screen';
@@ -24,7 +24,7 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>) 
 
   const footer = (
     <Footer>
-      <FieldError announce message={errorMessage} />
+      <SubmitMessages errorMessage={errorMessage} />
       {addedCount > 0 ? (
         <>
           <SubmitButton

@@ -16,8 +16,6 @@ import type { ScreenProps } from '@/navigation/stack';
 
 import { RosterEntryCard } from './RosterEntryCard';
 
-const SEARCH_DELAY_MS = 150;
-
 function useRosterEntries(searchTerm: string) {
   return usePagedQuery({
     ...listRosterEntriesInfiniteOptions({ query: { q: searchTerm || undefined } }),
@@ -36,7 +34,7 @@ function formatTotals(totals: RosterTotals | undefined) {
 
 export function RosterScreen({ navigation }: ScreenProps<'Roster'>) {
   const [searchText, setSearchText] = useState('');
-  const searchTerm = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const searchTerm = useDebouncedValue(searchText.trim());
   const entries = useRosterEntries(searchTerm);
   const totals = useRosterEntries('').data?.pages[0]?.totals;
   const openImport = () => navigation.navigate('RosterImport');
