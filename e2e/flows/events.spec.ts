@@ -81,9 +81,9 @@ test('an attendee can tell which event was cancelled', async ({ openApp }) => {
   const authorPage = await openApp(author, path);
 
   await authorPage.getByRole('button', { name: 'Post options' }).tap();
-  await authorPage.getByRole('button', { name: 'Delete post' }).tap();
+  await authorPage.getByRole('button', { name: 'Delete event' }).tap();
   await authorPage.getByRole('button', { name: 'Delete', exact: true }).tap();
-  await expect(authorPage.getByText('Post deleted.')).toBeVisible();
+  await expect(authorPage.getByText('Event deleted.')).toBeVisible();
 
   const attendeePage = await openApp(attendee, path);
   await expect(attendeePage.getByText('Cancelled', { exact: true })).toBeVisible();

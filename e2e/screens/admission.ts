@@ -16,6 +16,17 @@ defineScreens('admission', [
     path: '/admin?section=applicants',
     states: ['loading', 'error', 'offline'],
   },
+  {
+    name: 'applicants-empty',
+    member: 'amara',
+    path: '/admin?section=applicants',
+    async prepare(page) {
+      const json = { items: [], totalCount: 0, verifiedCount: 0 };
+      await page.route('**/admin/applicants*', (route) => route.fulfill({ json }));
+      await page.reload();
+      await page.getByText('Nobody is waiting').waitFor();
+    },
+  },
   { name: 'roster', member: 'amara', path: '/admin/roster', states: ['loading', 'error', 'offline'] },
   {
     name: 'roster-no-results',

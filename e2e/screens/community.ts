@@ -20,6 +20,16 @@ defineScreens('community', [
     path: '/community',
     prepare: (page: Page) => page.getByRole('radio', { name: label }).click(),
   })),
+  {
+    name: 'feed-empty',
+    member: 'amara',
+    path: '/community',
+    async prepare(page) {
+      await page.route('**/posts?*', (route) => route.fulfill({ json: { items: [] } }));
+      await page.getByRole('radio', { name: 'Questions' }).click();
+      await page.getByText('No questions yet').waitFor();
+    },
+  },
   { name: 'photo-viewer', member: 'amara', path: '/community', prepare: pressButtons('Photo 2 of 3') },
   {
     name: 'post',
@@ -36,13 +46,13 @@ defineScreens('community', [
     name: 'event-deletion',
     member: 'ines',
     path: buildPostPath('lisbonDinner'),
-    prepare: pressButtons('Post options', 'Delete post'),
+    prepare: pressButtons('Post options', 'Delete event'),
   },
   {
     name: 'attendees',
     member: 'amara',
     path: buildPostPath('lisbonDinner', '/posts/:postId/attendees'),
-    states: ['loading'],
+    states: ['loading', 'error', 'unavailable'],
   },
   {
     name: 'reply-editor',
@@ -62,6 +72,7 @@ defineScreens('community', [
     name: 'composer-edit-event',
     member: 'ines',
     path: buildPostPath('lisbonDinner', '/post-composer?postId=:postId'),
+    states: ['loading', 'unavailable'],
   },
   {
     name: 'composer-edit-photos',

@@ -31,6 +31,7 @@ export function MenuRow({
 }: MenuRowProps) {
   const { isLargeText } = useTheme();
   const styles = useStyles();
+  const rowStyle = [styles.row, Boolean(description) && styles.describedRow];
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={destructive ? 'error' : 'info'} />}
@@ -39,13 +40,13 @@ export function MenuRow({
       {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
 
   const accessibleLabel = [label, description, badgeCount > 0 && `${badgeCount} new`]
     .filter(Boolean)
     .join(', ');
   return (
-    <AppPressable aria-label={accessibleLabel} onPress={onPress} style={styles.row}>
+    <AppPressable aria-label={accessibleLabel} onPress={onPress} style={rowStyle}>
       {content}
     </AppPressable>
   );
@@ -60,4 +61,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
+  describedRow: { paddingVertical: spacing.md },
 }));

@@ -5,6 +5,7 @@ import { getErrorMessage, hasErrorCode, useIsOnline } from '@/api';
 import type { Action } from './action';
 import { EmptyState } from './EmptyState';
 import { SkeletonGroup, SkeletonRows } from './Skeleton';
+import { UnavailableState } from './UnavailableState';
 
 export type QueryStatus = { error: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
 
@@ -24,16 +25,7 @@ export function QueryFallback({
   const isOnline = useIsOnline();
   if (!query.error) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 
-  if (hasErrorCode(query.error, 'not_found')) {
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        title="No longer available"
-        message="It may have been removed, or it’s no longer shared with you."
-        {...unavailable}
-      />
-    );
-  }
+  if (hasErrorCode(query.error, 'not_found')) return <UnavailableState {...unavailable} />;
 
   const retryAction: Action = {
     label: 'Retry',

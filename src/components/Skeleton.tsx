@@ -54,8 +54,8 @@ export function SkeletonCircle({ size }: { size: number }) {
   return <SkeletonBlock width={size} height={size} radius="pill" />;
 }
 
-/** Cards with an avatar and two lines, the shape of most lists. */
-export function SkeletonRows({ count = 6 }: { count?: number }) {
+/** Cards with an avatar and `lineCount` lines, the shape of most lists. */
+export function SkeletonRows({ count = 6, lineCount = 2 }: { count?: number; lineCount?: 2 | 3 }) {
   return Array.from({ length: count }, (_, index) => (
     <Card key={index} padding="md">
       <Row gap="md">
@@ -63,6 +63,7 @@ export function SkeletonRows({ count = 6 }: { count?: number }) {
         <Column fill gap="sm">
           <SkeletonLine width="50%" />
           <SkeletonLine width="80%" />
+          {lineCount === 3 && <SkeletonLine width="35%" />}
         </Column>
       </Row>
     </Card>

@@ -38,7 +38,7 @@ export function SearchField({ label, value, onChange, ...inputProps }: SearchFie
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, getTextStyle, radii, sizes, spacing }) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -49,5 +49,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minHeight: sizes.input - 2, paddingHorizontal: 10 },
+  // The placeholder cannot wrap, so the text grows less than the content's.
+  input: { ...getTextStyle('body', 1.4), flex: 1, minHeight: sizes.input - 2, paddingHorizontal: 10 },
 }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { AppText } from '@/components/AppText';
-import { renderScreen } from '@/testing';
+import { pressButton, renderScreen } from '@/testing';
 
 import { AdminGuard } from './AdminGuard';
 
@@ -20,4 +20,12 @@ test.each([
   renderScreen(GuardedScreen, { viewer: { role } });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('lets a member leave the screen', async () => {
+  const { getRouteName } = renderScreen(GuardedScreen, { viewer: { role: 'member' } });
+
+  await pressButton('Go back');
+
+  expect(getRouteName()).toBe('Previous');
 });

@@ -25,25 +25,33 @@ export function AdminScreen({ navigation, route }: ScreenProps<'Admin'>) {
   const section = sections.find((name) => name === route.params?.section) ?? 'applicants';
   const applicantCount = useApplicantCount();
   const reportCount = useLiveReportCount();
-  const subtitle = applicantCount
-    ? `${formatCount(applicantCount, 'applicant is', 'applicants are')} waiting`
-    : community.name;
+
+  function getSubtitle() {
+    if (section === 'applicants' && applicantCount) {
+      return `${formatCount(applicantCount, 'applicant is', 'applicants are')} waiting`;
+    }
+    if (section === 'reports' && reportCount) return `${formatCount(reportCount, 'item')} to review`;
+    return community.name;
+  }
 
   function showMenu() {
-    showActionSheet([
-      { label: 'Roster', icon: 'list-outline', onPress: () => navigation.navigate('Roster') },
-      { label: 'Audit log', icon: 'time-outline', onPress: () => navigation.navigate('AuditLog') },
-      {
-        label: 'Community settings',
-        icon: 'options-outline',
-        onPress: () => navigation.navigate('CommunitySettings'),
-      },
-    ]);
+    showActionSheet(
+      [
+        { label: 'Roster', icon: 'list-outline', onPress: () => navigation.navigate('Roster') },
+        { label: 'Audit log', icon: 'time-outline', onPress: () => navigation.navigate('AuditLog') },
+        {
+          label: 'Community settings',
+          icon: 'options-outline',
+          onPress: () => navigation.navigate('CommunitySettings'),
+        },
+      ],
+      'Admin tools',
+    );
   }
 
   const menuButton = <IconButton icon="settings-outline" label="Admin tools" onPress={showMenu} />;
   return (
-    <Screen header={<Header back title="Admin" subtitle={subtitle} trailing={menuButton} />}>
+    <Screen header={<Header back title="Admin" subtitle={getSubtitle()} trailing={menuButton} />}>
       <View style={styles.sections}>
         <SegmentedControl
           label="Admin sections"

@@ -27,7 +27,7 @@ export function CommunitySettingsScreen() {
   return (
     <FormScreen
       form={form}
-      header={<Header back title="Community settings" subtitle="Members and applicants see these" />}
+      header={<Header back title="Community settings" subtitle="Applicants see these too" />}
       submitLabel="Save"
       onSubmit={saveCommunity}
     >
@@ -48,7 +48,7 @@ export function CommunitySettingsScreen() {
         form={form}
         name="rules"
         label="Rules"
-        hint="One rule a line. Applicants must accept them."
+        hint="One rule per line. Applicants must accept them."
         minLines={9}
         multiline
       />

@@ -42,7 +42,7 @@ export function ChatHeader({ thread }: { thread: Thread | undefined }) {
           <IconButton
             icon="ellipsis-horizontal"
             label="More options"
-            onPress={() => showActionSheet(actions)}
+            onPress={() => showActionSheet(actions, member.name)}
           />
         )
       }
@@ -60,8 +60,8 @@ export function ChatHeader({ thread }: { thread: Thread | undefined }) {
 
 function MemberTitle({ member }: Pick<Thread, 'member'>) {
   return (
-    <Row gap="md">
-      <Avatar member={member} />
+    <Row gap="sm">
+      <Avatar member={member} size={40} />
       <Column fill>
         <AppText role="heading" variant="row" maxScale={MAX_FONT_SCALE} numberOfLines={1}>
           {member.name}

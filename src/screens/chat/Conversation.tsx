@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { StayRequestSummary, Thread } from '@/api/generated';
@@ -15,6 +15,8 @@ import { buildTimeline, hasOlderMessages } from './timeline';
 import { useOpenThread } from './use-open-thread';
 import type { MessageHistory } from './use-thread';
 
+const MIN_WINDOW_HEIGHT_FOR_PIN = 640;
+
 function isOpenRequest({ status }: StayRequestSummary) {
   return status === 'pending' || status === 'accepted';
 }
@@ -22,8 +24,11 @@ function isOpenRequest({ status }: StayRequestSummary) {
 export function Conversation({ thread, history }: { thread: Thread; history: MessageHistory }) {
   useOpenThread(thread);
   const outboxEntries = useOutboxEntries(thread.id);
-  // With large text, a pinned card would fill the screen, so it scrolls with the messages.
-  const pinnedRequest = useTheme().isLargeText ? undefined : thread.requests.find(isOpenRequest);
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  // Where a pinned card would leave little space for the messages, it scrolls with them.
+  const canPinRequest = !isLargeText && height >= MIN_WINDOW_HEIGHT_FOR_PIN;
+  const pinnedRequest = canPinRequest ? thread.requests.find(isOpenRequest) : undefined;
   const items = useMemo(() => {
     const otherRequests = thread.requests.filter((request) => request !== pinnedRequest);
     return buildTimeline(thread, otherRequests, outboxEntries);

@@ -82,14 +82,15 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing, tints }) => ({
+const useStyles = createStyles(({ colors, isLargeText, radii, sizes, spacing, tints }) => ({
   row: { alignItems: 'flex-start', gap: spacing.xs, paddingBottom: spacing.xs },
   ownRow: { alignItems: 'flex-end' },
   groupEnd: { paddingBottom: 10 },
   line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   ownLine: { flexDirection: 'row-reverse' },
   bubble: {
-    maxWidth: '80%',
+    flexShrink: 1,
+    maxWidth: isLargeText ? '92%' : '80%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 14,

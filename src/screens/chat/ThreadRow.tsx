@@ -38,7 +38,7 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
       onPress={() => navigate('Chat', { memberId: member.id })}
     >
       <Row gap="md">
-        <Avatar member={member} size={52} />
+        {!isLargeText && <Avatar member={member} size={52} />}
         <Column fill gap="xxs">
           <Row gap="sm" style={styles.heading}>
             <AppText variant="row" numberOfLines={lineCount} style={styles.text}>

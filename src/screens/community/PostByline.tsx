@@ -14,7 +14,7 @@ export function PostByline({ post, showKind = false }: { post: Post; showKind?: 
   const { label, icon, tone } = postKinds[post.kind];
   const openProfile = () => navigation.navigate('MemberProfile', { memberId: post.author.id });
   return (
-    <Row wrap gap="xs">
+    <Row wrap style={styles.row}>
       <Column style={styles.author}>
         <MemberRow
           member={post.author}
@@ -32,7 +32,8 @@ export function PostByline({ post, showKind = false }: { post: Post; showKind?: 
   );
 }
 
-const useStyles = createStyles(({ fontScale }) => ({
+const useStyles = createStyles(({ fontScale, spacing }) => ({
+  row: { columnGap: spacing.xs, rowGap: spacing.sm },
   // Below this width the tag wraps to a line of its own.
   author: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * fontScale },
 }));

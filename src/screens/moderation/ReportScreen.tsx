@@ -9,6 +9,7 @@ import { Footer } from '@/components/Footer';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { UnavailableState } from '@/components/UnavailableState';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
@@ -24,11 +25,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
 
   return (
     <Screen header={<Header back="close" title="Report" />}>
-      <EmptyState
-        icon="link-outline"
-        title="This link is incomplete"
-        message="Open the menu of what you want to report, and choose Report."
-      />
+      <ScrollContent>
+        <UnavailableState
+          icon="link-outline"
+          title="This link is incomplete"
+          message="Open the menu of what you want to report, and choose Report."
+        />
+      </ScrollContent>
     </Screen>
   );
 }

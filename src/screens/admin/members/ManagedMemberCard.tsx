@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { ManagedMember, MemberStatus } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { EmailText } from '@/components/EmailText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
@@ -43,9 +44,9 @@ export const ManagedMemberCard = memo(function ManagedMemberCard({ member }: { m
         <MemberRow
           member={member}
           title={isViewer ? `${name} (you)` : name}
-          subtitle={member.email}
           trailing={<Icon name="ellipsis-horizontal" size={20} color="textMuted" />}
         >
+          <EmailText email={member.email} />
           {tag && <Tag {...tag} style={styles.tag} />}
         </MemberRow>
         {member.suspensionReason ? (

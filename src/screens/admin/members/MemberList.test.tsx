@@ -31,7 +31,7 @@ test('filters by status', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Suspended' }));
 
-  expect(await screen.findByText('Nobody under Suspended')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });
 
 test('makes a member an admin after a confirmation', async () => {

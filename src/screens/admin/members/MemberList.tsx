@@ -13,11 +13,11 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { ManagedMemberCard } from './ManagedMemberCard';
 
 const filters = [
-  { label: 'All', query: {} },
-  { label: 'Admins', query: { role: 'admin' } },
-  { label: 'Suspended', query: { status: 'suspended' } },
-  { label: 'Rejected', query: { status: 'rejected' } },
-  { label: 'Approved', query: { status: 'approved' } },
+  { label: 'All', query: {}, emptyTitle: 'No members yet' },
+  { label: 'Admins', query: { role: 'admin' }, emptyTitle: 'No admins yet' },
+  { label: 'Suspended', query: { status: 'suspended' }, emptyTitle: 'Nobody is suspended' },
+  { label: 'Rejected', query: { status: 'rejected' }, emptyTitle: 'No rejected applicants' },
+  { label: 'Approved', query: { status: 'approved' }, emptyTitle: 'No approved members yet' },
 ] as const;
 
 export function MemberList() {
@@ -59,7 +59,7 @@ export function MemberList() {
       empty={
         <EmptyState
           icon={searchTerm ? 'search-outline' : 'people-outline'}
-          title={searchTerm ? `Nobody matches “${searchTerm}”` : `Nobody under ${filter.label}`}
+          title={searchTerm ? `Nobody matches “${searchTerm}”` : filter.emptyTitle}
           message={searchTerm ? 'Check the spelling, or try part of a name or an email address.' : undefined}
           action={{ label: 'Show everyone', onPress: clearSearch }}
         />

@@ -79,6 +79,7 @@ export function SuspensionForm({ header, preview, onSubmit }: SuspensionFormProp
         form={form}
         name="reason"
         label="Reason"
+        placeholder="What should the other admins know?"
         privacyNote="Only admins can read this."
         multiline
       />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ReportSnapshot } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -8,12 +8,14 @@ import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { PhotoGrid } from '@/components/photo/PhotoGrid';
 import { formatCount } from '@/lib/format';
+import { createStyles } from '@/theme';
 
 const MAX_UNCOLLAPSED_LENGTH = 400;
 const COLLAPSED_LINE_COUNT = 6;
 
 /** The reported content as its reporter saw it. Links in it are not tappable. */
 export function SnapshotCard({ snapshot, isEdited }: { snapshot: ReportSnapshot; isEdited: boolean }) {
+  const styles = useStyles();
   const { title, text, photoKeys, deletedPhotoCount } = snapshot;
   const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_UNCOLLAPSED_LENGTH);
 
@@ -47,4 +49,4 @@ export function SnapshotCard({ snapshot, isEdited }: { snapshot: ReportSnapshot;
   );
 }
 
-const styles = StyleSheet.create({ photos: { maxWidth: 200 } });
+const useStyles = createStyles(({ spacing }) => ({ photos: { marginTop: spacing.xs } }));

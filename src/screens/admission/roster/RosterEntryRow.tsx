@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RosterEntry, RosterRow } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { EmailText } from '@/components/EmailText';
 import { Row } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Tag } from '@/components/Tag';
@@ -16,7 +17,8 @@ export function RosterEntryRow({ entry, trailing }: RosterEntryRowProps) {
   const isClaimed = 'claimed' in entry && entry.claimed;
 
   return (
-    <MemberRow member={{ id: email, name: name || email }} subtitle={name && email} trailing={trailing}>
+    <MemberRow member={{ id: email, name: name || email }} trailing={trailing}>
+      {name ? <EmailText email={email} /> : null}
       {organization ? (
         <AppText variant="secondary" color="textMuted" numberOfLines={1}>
           {organization}

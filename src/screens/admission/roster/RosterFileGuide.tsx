@@ -15,7 +15,7 @@ export function RosterFileGuide() {
       <MenuGroup title="How it works" footnote="Only admins see the roster, and we don’t email anyone on it.">
         <MenuRow
           icon="grid-outline"
-          label="One person a row"
+          label="One person per row"
           description="Only Email is required. Add Name, Organization and Cohort in any order."
         />
         <MenuRow

@@ -3,22 +3,17 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { useFormField } from '@/components/form';
 import { Column, Row } from '@/components/Layout';
-import { useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { postKinds } from '../post-kinds';
 import type { PostForm } from './post-form';
 
 export function KindField({ form }: { form: PostForm }) {
-  const { spacing } = useTheme();
+  const styles = useStyles();
   const { value, onChange } = useFormField(form, 'kind');
   return (
-    <Column gap="xs">
-      <Row
-        wrap
-        role="radiogroup"
-        aria-label="Kind of post"
-        style={{ columnGap: spacing.sm, rowGap: spacing.xs }}
-      >
+    <Column gap="sm">
+      <Row wrap role="radiogroup" aria-label="Kind of post" style={styles.options}>
         {zPostKind.options.map((kind) => (
           <Chip
             key={kind}
@@ -27,6 +22,7 @@ export function KindField({ form }: { form: PostForm }) {
             icon={postKinds[kind].icon}
             selected={kind === value}
             onPress={() => onChange(kind)}
+            style={styles.option}
           />
         ))}
       </Row>
@@ -36,3 +32,8 @@ export function KindField({ form }: { form: PostForm }) {
     </Column>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  options: { columnGap: spacing.sm, rowGap: spacing.xs },
+  option: { flexGrow: 1 },
+}));

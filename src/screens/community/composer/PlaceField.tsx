@@ -5,7 +5,7 @@ import { useViewer } from '@/stores/session';
 import type { PostForm } from './post-form';
 
 const HIDDEN_CITY_NOTE =
-  'Your profile hides your city, but everyone who can see this post will see this one.';
+  'Your profile hides your city, but anyone who sees this post sees the city you choose here.';
 
 export function PlaceField({ form, label }: { form: PostForm; label: string }) {
   const { showLocation } = useViewer();

@@ -9,6 +9,8 @@ import { useViewer } from '@/stores/session';
 
 type ContentMenuButtonProps = Pick<IconButtonProps, 'label' | 'variant' | 'style'> & {
   type: 'post' | 'reply';
+  /** What the menu and its messages call the content. Defaults to `type`. */
+  noun?: string;
   content: Post | Reply;
   /** Names the consequence in the confirmation. */
   deletionWarning: string;
@@ -19,6 +21,7 @@ type ContentMenuButtonProps = Pick<IconButtonProps, 'label' | 'variant' | 'style
 /** The ••• menu of a post or a reply: Edit and Delete for its author, and Report for other members. */
 export function ContentMenuButton({
   type,
+  noun = type,
   content,
   deletionWarning,
   onEdit,
@@ -33,14 +36,14 @@ export function ContentMenuButton({
   function confirmDeletion() {
     return runAction({
       confirmation: {
-        title: `Delete this ${type}?`,
+        title: `Delete this ${noun}?`,
         message: deletionWarning,
         confirmLabel: 'Delete',
         cancelLabel: 'Keep it',
         destructive: true,
       },
       sendRequest: onDelete,
-      successMessage: `${capitalizeFirstLetter(type)} deleted.`,
+      successMessage: `${capitalizeFirstLetter(noun)} deleted.`,
     });
   }
 
@@ -48,10 +51,10 @@ export function ContentMenuButton({
     showActionSheet(
       isOwn
         ? [
-            { label: `Edit ${type}`, icon: 'create-outline', onPress: onEdit },
-            { label: `Delete ${type}`, icon: 'trash-outline', destructive: true, onPress: confirmDeletion },
+            { label: `Edit ${noun}`, icon: 'create-outline', onPress: onEdit },
+            { label: `Delete ${noun}`, icon: 'trash-outline', destructive: true, onPress: confirmDeletion },
           ]
-        : [{ label: `Report ${type}`, icon: 'flag-outline', onPress: openReport }],
+        : [{ label: `Report ${noun}`, icon: 'flag-outline', onPress: openReport }],
     );
   }
 

@@ -18,7 +18,7 @@ export function PostArticle({ post, children }: PropsWithChildren<{ post: Post }
     <Card>
       <Column gap="md">
         <PostByline post={post} />
-        <AppText role="heading" variant="title" align="auto" selectable>
+        <AppText role="heading" variant="title" align="auto" maxScale={1.6} selectable>
           {post.title}
         </AppText>
         {isEvent(post) && (

@@ -42,6 +42,15 @@ test('drops the feed’s copy when the post is no longer visible', async () => {
   expect(screen.queryByText('Notes from the reunion')).toBeNull();
 });
 
+test('opens a chat with the author of an opportunity', async () => {
+  const post = buildPost({ kind: 'opportunity' });
+  const { onNavigate } = renderPost(post);
+
+  await pressButton('Get in touch');
+
+  expect(onNavigate).toHaveBeenCalledWith('Chat', { memberId: post.author.id });
+});
+
 test('keeps the text of a reply that could not be sent', async () => {
   apiMock.onPost('/posts/post-id/replies').networkError();
   renderPost(buildPost());

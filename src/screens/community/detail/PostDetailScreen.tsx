@@ -3,9 +3,10 @@ import { useRef } from 'react';
 
 import { invalidateTags } from '@/api';
 import type { Reply } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { Header } from '@/components/Header';
 import { Column } from '@/components/Layout';
+import { MenuGroup } from '@/components/MenuGroup';
+import { MenuRow } from '@/components/MenuRow';
 import { PagedList } from '@/components/PagedList';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
@@ -22,6 +23,7 @@ import { PostSkeleton } from '../PostSkeleton';
 import { usePostDetail } from '../use-post-detail';
 import { AttendanceRow } from './AttendanceRow';
 import { CancelledEvent } from './CancelledEvent';
+import { ContactAuthorButton } from './ContactAuthorButton';
 import { EventActions } from './EventActions';
 import { PostArticle } from './PostArticle';
 import { PostMenuButton } from './PostMenuButton';
@@ -62,11 +64,20 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
               query={{ ...query, refetch: () => invalidateTags('post', 'travel') }}
               renderItem={({ item }) => <ReplyRow postId={postId} reply={item} />}
               skeleton={<SkeletonRows count={1} />}
-              empty={<AppText color="textMuted">No replies yet. Yours can be the first.</AppText>}
+              empty={
+                <MenuGroup>
+                  <MenuRow
+                    icon="chatbubble-outline"
+                    label="No replies yet"
+                    description="Yours can be the first."
+                  />
+                </MenuGroup>
+              }
               header={
                 <Column gap="md">
                   <PostArticle post={post}>
                     {isEvent(post) && <AttendanceRow event={post} attendees={detail?.attendees} />}
+                    {post.kind === 'opportunity' && <ContactAuthorButton author={post.author} />}
                   </PostArticle>
                   {isEvent(post) && !post.ended && <EventActions event={post} />}
                   {isTravelPlan(post) && !post.ended && <TravelSection plan={post} />}

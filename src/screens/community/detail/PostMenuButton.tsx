@@ -9,6 +9,7 @@ export function PostMenuButton({ post }: { post: Post }) {
   return (
     <ContentMenuButton
       type="post"
+      noun={post.kind === 'event' ? 'event' : 'post'}
       label="Post options"
       content={post}
       deletionWarning={

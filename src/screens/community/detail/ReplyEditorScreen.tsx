@@ -1,11 +1,13 @@
 import { invalidateTags } from '@/api';
 import { type Reply, type ReplyInput, updateReply } from '@/api/generated';
 import { zReplyInput } from '@/api/generated/zod.gen';
-import { EmptyState } from '@/components/EmptyState';
 import { FormScreen, FormTextField, useZodForm } from '@/components/form';
 import { Header } from '@/components/Header';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SkeletonBlock } from '@/components/Skeleton';
+import { UnavailableState } from '@/components/UnavailableState';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
 
 import { usePostDetail } from '../use-post-detail';
@@ -16,17 +18,15 @@ export function ReplyEditorScreen({ route }: ScreenProps<'ReplyEditor'>) {
   const { query } = usePostDetail(route.params.postId);
   const reply = query.items.find(({ id }) => id === route.params.replyId);
   return (
-    <QueryScreen query={query} header={header}>
+    <QueryScreen query={query} header={header} skeleton={<SkeletonBlock height={140} radius="input" />}>
       {() =>
         reply ? (
           <ReplyForm reply={reply} />
         ) : (
           <Screen header={header}>
-            <EmptyState
-              icon="eye-off-outline"
-              title="No longer available"
-              message="This reply was deleted."
-            />
+            <ScrollContent>
+              <UnavailableState message="This reply was deleted." />
+            </ScrollContent>
           </Screen>
         )
       }
