@@ -40,7 +40,7 @@ func newDeployment(t *testing.T) *deployment {
 	d.startSMTPServer(formatAddress(reservePort()))
 	d.environment = lo.Must(process.NewEnvironment(d.postgres.databaseURL, d.smtp.Address, d.blobDirectory))
 	d.environment["LOG_LEVEL"] = "warn"
-	// On a loaded machine, the request that loads the gazetteer can exceed the default.
+	// A request on a loaded machine can exceed the default.
 	d.environment["REQUEST_TIMEOUT"] = "50s"
 	return d
 }

@@ -86,9 +86,9 @@ func Classify(err error) *Error {
 }
 
 func isConnectionFailure(err error) bool {
-	const serverShutdownCodePrefix = "57P"
+	const serverShutdownCodePrefix, idleTransactionTimeoutCode = "57P", "25P03"
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return strings.HasPrefix(databaseError.Code, serverShutdownCodePrefix)
+		return strings.HasPrefix(databaseError.Code, serverShutdownCodePrefix) || databaseError.Code == idleTransactionTimeoutCode
 	}
 	// context.DeadlineExceeded is a net.Error too.
 	_, isNetworkError := errors.AsType[net.Error](err)

@@ -27,6 +27,11 @@ var archiveContent string
 // getDataset parses the extract on first use. It panics on a malformed one, which is a build fault.
 var getDataset = sync.OnceValue(parseDataset)
 
+// LoadDataset parses the extract now, so that no request does it while its transaction holds locks.
+func LoadDataset() {
+	getDataset()
+}
+
 // The two large slices hold no pointers, so the garbage collector does not scan them.
 type dataset struct {
 	text   string

@@ -10,6 +10,7 @@ import (
 	"porchlight/internal/chat"
 	"porchlight/internal/config"
 	"porchlight/internal/jobs"
+	"porchlight/internal/gazetteer"
 	"porchlight/internal/mail"
 	"porchlight/internal/notification"
 	"porchlight/internal/ratelimit"
@@ -47,6 +48,7 @@ func New(options Options) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	gazetteer.LoadDataset()
 	writeLimiter := ratelimit.New[uuid.UUID](options.Config.WritesPerMinute)
 	hub := &realtime.Hub{
 		Store:        options.Store,

@@ -56,7 +56,7 @@ func Start(t testing.TB, overrides ...func(*server.Options)) *App {
 		"SMTP_URL":       "smtp://127.0.0.1",
 		"MAIL_FROM":      "hello@example.org",
 		"BLOB_STORE_URL": "file://" + t.TempDir(),
-		// On a loaded machine, the request that loads the gazetteer can exceed the default.
+		// A request on a loaded machine can exceed the default.
 		"REQUEST_TIMEOUT": "2m",
 	})
 	require.NoError(t, err)
