@@ -2870,6 +2870,7 @@ components:
         - address
         - arrivalInstructions
         - availability
+        - bookedNights
         - updatedAt
       properties:
         id:
@@ -2909,6 +2910,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AvailabilityRange'
+        bookedNights:
+          type: array
+          description: The nights of each accepted stay, in chronological order.
+          items:
+            $ref: '#/components/schemas/NightRange'
         updatedAt:
           type: string
           format: date-time

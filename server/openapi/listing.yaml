@@ -198,6 +198,7 @@ components:
         - address
         - arrivalInstructions
         - availability
+        - bookedNights
         - updatedAt
       properties:
         id: { type: string, format: uuid }
@@ -215,6 +216,10 @@ components:
         arrivalInstructions: { type: string }
         checkInTime: { $ref: '#/components/schemas/CheckInTime' }
         availability: { type: array, items: { $ref: '#/components/schemas/AvailabilityRange' } }
+        bookedNights:
+          type: array
+          description: The nights of each accepted stay, in chronological order.
+          items: { $ref: '#/components/schemas/NightRange' }
         updatedAt: { type: string, format: date-time }
     OwnListingSummary:
       type: object

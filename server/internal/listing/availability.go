@@ -78,3 +78,10 @@ func listAvailability(ctx context.Context, queries *db.Queries, listingID uuid.U
 		return api.AvailabilityRange{Kind: api.AvailabilityKind(row.Kind), Start: row.StartDate, End: row.EndDate}
 	}), err
 }
+
+func listBookedNights(ctx context.Context, queries *db.Queries, listingID uuid.UUID) ([]api.NightRange, error) {
+	rows, err := queries.ListBookedNights(ctx, listingID)
+	return lo.Map(rows, func(row db.ListBookedNightsRow, _ int) api.NightRange {
+		return api.NightRange{Start: row.FirstNight, End: row.LastNight}
+	}), err
+}

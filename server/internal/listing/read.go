@@ -62,6 +62,10 @@ func buildOwnListing(ctx context.Context, queries *db.Queries, row db.Listing) (
 	if err != nil {
 		return api.OwnListing{}, err
 	}
+	bookedNights, err := listBookedNights(ctx, queries, row.ID)
+	if err != nil {
+		return api.OwnListing{}, err
+	}
 	listing := api.OwnListing{
 		ID:                  row.ID,
 		Status:              api.ListingStatus(row.Status),
@@ -77,6 +81,7 @@ func buildOwnListing(ctx context.Context, queries *db.Queries, row db.Listing) (
 		ArrivalInstructions: row.ArrivalInstructions,
 		CheckInTime:         row.CheckInTime,
 		Availability:        availability,
+		BookedNights:        bookedNights,
 		UpdatedAt:           row.UpdatedAt,
 	}
 	if place, found := gazetteer.FindPlace(lo.FromPtr(row.PlaceID)); found {

@@ -39,3 +39,16 @@ func TestPendingCountExcludesOverdueRequest(t *testing.T) {
 
 	assert.Equal(t, 1, page.Items[0].PendingRequestCount)
 }
+
+func TestBookedNightsAreThoseOfAcceptedStays(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	host, guest := app.CreateMember("Inês Carvalho"), app.CreateMember("Daniel Kim")
+	listing := host.PublishListing()
+	app.CreateAcceptedStay(host, guest, listing.ID, "2027-03-10", "2027-03-12")
+	guest.CreateStayRequest(listing.ID, "2027-04-10", "2027-04-12")
+
+	ownListing := servertest.Decode[api.OwnListing](host.Get("/me/listings/" + listing.ID.String()))
+
+	assert.Equal(t, []api.NightRange{{Start: "2027-03-10", End: "2027-03-11"}}, ownListing.BookedNights)
+}

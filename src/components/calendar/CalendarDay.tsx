@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { formatDate } from '@/lib/format';
-import { canEndRange, containsDate, getDayAvailability, getRangePosition } from '@/lib/range-selection';
+import { canEndRange, getDayAvailability, getRangePosition } from '@/lib/range-selection';
 import { createStyles } from '@/theme';
 
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
-import { CalendarContext, type MarkedRange } from './calendar-context';
+import { CalendarContext } from './calendar-context';
+import { findMark, getMarkColors } from './marks';
 
 const appearanceByStatus = {
   available: { color: 'text', description: undefined },
@@ -16,13 +17,8 @@ const appearanceByStatus = {
   unavailable: { color: 'textDisabled', description: 'unavailable' },
   open: { color: 'successText', description: 'open' },
   blocked: { color: 'errorText', description: 'blocked' },
+  booked: { color: 'text', description: 'booked' },
 } as const;
-
-/** A blocked range takes precedence over an open one. */
-function findMark(markedRanges: readonly MarkedRange[], date: string) {
-  const kinds = markedRanges.filter((range) => containsDate(range, date)).map((range) => range.kind);
-  return kinds.includes('blocked') ? 'blocked' : kinds[0];
-}
 
 export function CalendarDay({ date: dateData }: { date?: DateData }) {
   const { selection, rules, markedRanges = [], onDayPress } = use(CalendarContext);
@@ -72,7 +68,9 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, tints }) => {
+const useStyles = createStyles((theme) => {
+  const { colors, radii, sizes } = theme;
+  const markColors = getMarkColors(theme);
   const endRadius = sizes.touchTarget / 2;
   const marked = { borderWidth: 2, borderColor: colors.surface, borderRadius: radii.tile };
   return {
@@ -92,8 +90,9 @@ const useStyles = createStyles(({ colors, radii, sizes, tints }) => {
     },
     middle: { backgroundColor: colors.selectedBackground },
     end: { backgroundColor: colors.primary, borderTopEndRadius: endRadius, borderBottomEndRadius: endRadius },
-    open: { ...marked, backgroundColor: tints.green.strongFill },
-    blocked: { ...marked, backgroundColor: tints.rose.fill },
+    open: { ...marked, backgroundColor: markColors.open },
+    blocked: { ...marked, backgroundColor: markColors.blocked },
+    booked: { ...marked, backgroundColor: markColors.booked, borderRadius: endRadius },
     regularWeight: { fontWeight: '400' },
     struckThrough: { textDecorationLine: 'line-through' },
   };

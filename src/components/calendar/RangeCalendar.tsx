@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { getMonthStart, getToday } from '@/lib/calendar-date';
@@ -11,15 +12,20 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { FieldError } from '../form/Field';
 import { Column } from '../Layout';
-import { CalendarContext, type MarkedRange } from './calendar-context';
+import { CalendarContext } from './calendar-context';
 import { CalendarHeader } from './CalendarHeader';
+import { CalendarLegend } from './CalendarLegend';
+import type { MarkedRange } from './marks';
 import { MonthGrid } from './MonthGrid';
+
+/** On a narrower screen, the calendar covers the gutters so that each day stays a full touch target. */
+const MIN_WIDTH_WITH_GUTTERS = 360;
 
 type RangeCalendarProps = SelectionRules & {
   value?: DateSelection;
   /** Omit for a read-only calendar. */
   onChange?: (selection: DateSelection) => void;
-  /** A host's open and blocked nights. They colour the days and do not restrict the selection. */
+  /** A host's open, blocked and booked nights. They colour the days and do not restrict the selection. */
   markedRanges?: readonly MarkedRange[];
   error?: string;
 };
@@ -41,6 +47,7 @@ export function RangeCalendar({
   ...otherRules
 }: RangeCalendarProps) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTERS;
   const rules = { ...otherRules, minDate };
   const [chosenMonth, setChosenMonth] = useState<string>();
   const [rejectedDate, setRejectedDate] = useState<string>();
@@ -65,7 +72,10 @@ export function RangeCalendar({
 
   return (
     <Column gap="sm">
-      <Card padding="none" style={[styles.card, Boolean(error) && styles.invalid]}>
+      <Card
+        padding="none"
+        style={[styles.card, isNarrow && styles.fullWidth, Boolean(error) && styles.invalid]}
+      >
         <CalendarHeader
           month={month}
           minDate={minDate}
@@ -75,6 +85,7 @@ export function RangeCalendar({
         <CalendarContext value={{ selection, rules, markedRanges, onDayPress: onChange && handleDayPress }}>
           <MonthGrid month={month} />
         </CalendarContext>
+        {markedRanges && <CalendarLegend />}
         {hint && (
           <AppText variant="secondary" color="textMuted" align="center">
             {hint}
@@ -87,6 +98,13 @@ export function RangeCalendar({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  card: { paddingHorizontal: 10, paddingTop: spacing.xxs, paddingBottom: 10 },
+  card: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxs, paddingBottom: 10 },
+  fullWidth: {
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   invalid: { borderColor: colors.errorText },
 }));

@@ -1,9 +1,8 @@
 import { createContext } from 'react';
 
-import type { NightRange } from '@/api/generated';
 import type { DateSelection, SelectionRules } from '@/lib/range-selection';
 
-export type MarkedRange = NightRange & { kind: 'open' | 'blocked' };
+import type { MarkedRange } from './marks';
 
 type CalendarState = {
   selection: DateSelection;

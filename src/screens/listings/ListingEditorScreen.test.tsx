@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/api';
 import type { OwnListing } from '@/api/generated';
+import { getToday } from '@/lib/calendar-date';
 import type { MapViewProps } from '@/platform/map';
 import { apiMock, getRequestBodies, pressButton, renderScreen } from '@/testing';
 
@@ -34,6 +35,7 @@ const listing: OwnListing = {
   arrivalInstructions: 'Ring the top bell.',
   checkInTime: '15:00',
   availability: [{ kind: 'open', start: '2999-08-01', end: '2999-08-31' }],
+  bookedNights: [],
   updatedAt: '2027-03-01T12:00:00Z',
 };
 
@@ -163,6 +165,14 @@ describe('a published listing', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('marks a booked night in its calendar', async () => {
+    const today = getToday('Europe/Lisbon');
+
+    await renderSavedListing({ ...listing, bookedNights: [{ start: today, end: today }] }, 'dates');
+
+    expect(screen.getByTestId(`day-${today}`)).toHaveAccessibleName(/, booked$/);
   });
 
   test('cannot be saved offline', async () => {

@@ -28,6 +28,11 @@ SELECT kind, start_date, end_date FROM availability_ranges
 WHERE listing_id = @listing_id
 ORDER BY start_date, kind, end_date;
 
+-- name: ListBookedNights :many
+SELECT check_in AS first_night, (check_out - 1)::date AS last_night FROM stay_requests
+WHERE listing_id = @listing_id::uuid AND status = 'accepted'
+ORDER BY check_in;
+
 -- name: DeleteAvailabilityRanges :exec
 DELETE FROM availability_ranges WHERE listing_id = @listing_id;
 

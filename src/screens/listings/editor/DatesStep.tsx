@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import type { AvailabilityKind, AvailabilityRange } from '@/api/generated';
+import type { AvailabilityKind, AvailabilityRange, NightRange } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { RangeCalendar } from '@/components/calendar/RangeCalendar';
 import { Chip } from '@/components/Chip';
 import { Field, useFormField } from '@/components/form';
 import { Column, Row } from '@/components/Layout';
 import { MenuGroup } from '@/components/MenuGroup';
-import { type Segment, SegmentedControl } from '@/components/SegmentedControl';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { addMonths, getToday } from '@/lib/calendar-date';
 import { formatCount } from '@/lib/format';
@@ -20,17 +19,17 @@ import type { StepProps } from './listing-values';
 const PRESET_MONTH_COUNTS = [1, 3, 12];
 const LAST_NIGHT_HINT = 'Now tap the last night, or the same one again.';
 
-const kindOptions: Segment<AvailabilityKind>[] = [
-  { value: 'open', label: 'Open nights' },
-  { value: 'blocked', label: 'Block nights' },
-];
+const kindOptions = [
+  { value: 'open', label: 'Open', icon: 'checkmark' },
+  { value: 'blocked', label: 'Block', icon: 'ban' },
+] as const;
 
 const firstNightHints: Record<AvailabilityKind, string> = {
   open: 'Tap the first and last night you can host.',
   blocked: 'Tap the first and last night you can’t host.',
 };
 
-export function DatesStep({ form }: StepProps) {
+export function DatesStep({ form, bookedNights = [] }: StepProps & { bookedNights?: NightRange[] }) {
   const { value: ranges, onChange: setRanges, error } = useFormField(form, 'availability');
   const [kind, setKind] = useState<AvailabilityKind>('open');
   const [firstNight, setFirstNight] = useState<string>();
@@ -49,13 +48,18 @@ export function DatesStep({ form }: StepProps) {
 
   return (
     <Column gap="md">
-      <SegmentedControl
-        label="What to do with the nights you select"
-        options={kindOptions}
-        value={kind}
-        onChange={setKind}
-      />
-      <AppText variant="secondary" color={firstNight ? 'accent' : 'textMuted'} align="center">
+      <Row role="radiogroup" aria-label="What to do with the nights you select" wrap gap="sm">
+        {kindOptions.map(({ value, ...option }) => (
+          <Chip
+            key={value}
+            role="radio"
+            {...option}
+            selected={value === kind}
+            onPress={() => setKind(value)}
+          />
+        ))}
+      </Row>
+      <AppText variant="secondary" color={firstNight ? 'accent' : 'textMuted'}>
         {firstNight ? LAST_NIGHT_HINT : firstNightHints[kind]}
       </AppText>
       <RangeCalendar
@@ -63,7 +67,7 @@ export function DatesStep({ form }: StepProps) {
         minDate={today}
         value={{ start: firstNight }}
         onChange={selectNights}
-        markedRanges={ranges}
+        markedRanges={[...ranges, ...bookedNights.map((nights) => ({ ...nights, kind: 'booked' as const }))]}
         error={error}
       />
       {ranges.length === 0 ? (
@@ -79,7 +83,7 @@ export function DatesStep({ form }: StepProps) {
           </Row>
         </Field>
       ) : (
-        <MenuGroup footnote="Nights with an accepted stay are held for that guest. Changing your dates never cancels a stay.">
+        <MenuGroup footnote="Booked nights are held for their guest. Changing your dates never cancels a stay.">
           {ranges.map((range, index) => (
             <AvailabilityRangeRow
               key={index}

@@ -1,8 +1,7 @@
 import type { OwnListing } from '@/api/generated';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { FormLayout } from '@/components/form';
 import { Header } from '@/components/Header';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { DatesStep } from './DatesStep';
@@ -12,6 +11,8 @@ import { LocationStep } from './LocationStep';
 import { PhotosStep } from './PhotosStep';
 import { type StepName, stepNames, steps } from './steps';
 import { useListingEditor } from './use-listing-editor';
+
+const stepOptions = stepNames.map((name) => ({ value: name, label: steps[name].tabLabel }));
 
 export function ListingForm({ listing, initialStep }: { listing?: OwnListing; initialStep?: StepName }) {
   const editor = useListingEditor(listing, initialStep);
@@ -32,22 +33,12 @@ export function ListingForm({ listing, initialStep }: { listing?: OwnListing; in
   return (
     <FormLayout header={header} footer={<EditorFooter editor={editor} />} scrollKey={step}>
       {!isDraft && (
-        <ChipRow bleed>
-          {stepNames.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={steps[name].tabLabel}
-              selected={name === step}
-              onPress={() => editor.setStep(name)}
-            />
-          ))}
-        </ChipRow>
+        <SegmentedControl label="Section" options={stepOptions} value={step} onChange={editor.setStep} />
       )}
       {step === 'photos' && <PhotosStep form={form} photos={editor.photos} photoError={editor.photoError} />}
       {step === 'details' && <DetailsStep form={form} />}
       {step === 'location' && <LocationStep form={form} isDraft={isDraft} />}
-      {step === 'dates' && <DatesStep form={form} />}
+      {step === 'dates' && <DatesStep form={form} bookedNights={listing?.bookedNights} />}
     </FormLayout>
   );
 }
