@@ -12,8 +12,15 @@ import { Column, Row } from './Layout';
 import { MediaImage } from './MediaImage';
 import { RatingLabel } from './RatingLabel';
 
+type ListingRowProps = {
+  listing: ListingSummary;
+  /** Upper bound of the font scale, for a row that floats over other content. */
+  maxScale?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
 /** The compact form of `ListingCard`. With large text it omits the photo, to leave the text its width. */
-export function ListingRow({ listing, style }: { listing: ListingSummary; style?: StyleProp<ViewStyle> }) {
+export function ListingRow({ listing, maxScale, style }: ListingRowProps) {
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const openListing = useOpenListing();
@@ -21,10 +28,10 @@ export function ListingRow({ listing, style }: { listing: ListingSummary; style?
     <Card padding="sm" onPress={() => openListing(listing)} style={[styles.card, style]}>
       {!isLargeText && <MediaImage mediaKey={listing.photoKey} size="small" style={styles.photo} />}
       <Column fill gap="xs" justify="center" style={styles.details}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" maxScale={maxScale} numberOfLines={2}>
           {listing.title}
         </AppText>
-        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+        <AppText variant="secondary" color="textMuted" maxScale={maxScale} numberOfLines={2}>
           {formatListingDetails(listing)}
         </AppText>
         <Row wrap style={styles.tags}>

@@ -18,6 +18,8 @@ export interface MapViewMarker {
 
 export interface MapViewHandle {
   fitBounds(bounds: Bounds): void;
+  /** Keeps the zoom level. */
+  setCenter(point: Point): void;
   changeZoom(levelCount: number): void;
 }
 

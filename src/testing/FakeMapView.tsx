@@ -6,7 +6,7 @@ import type { MapViewProps } from '@/platform/map';
 /** Shows exactly the bounds that it is given, and each marker as a button. */
 export function FakeMapView({ ref, initialBounds, markers, onBoundsChange }: MapViewProps) {
   const [bounds, setBounds] = useState(initialBounds);
-  useImperativeHandle(ref, () => ({ fitBounds: setBounds, changeZoom: jest.fn() }));
+  useImperativeHandle(ref, () => ({ fitBounds: setBounds, setCenter: jest.fn(), changeZoom: jest.fn() }));
 
   const reportBounds = useEffectEvent(() => onBoundsChange?.(bounds));
   useEffect(() => reportBounds(), [bounds]);

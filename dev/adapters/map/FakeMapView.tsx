@@ -5,7 +5,7 @@ import type { MapViewProps } from '@/platform/map';
 
 import { FakeMarker } from './FakeMarker';
 import { useDrag } from './use-drag';
-import { fitCamera, getVisibleBounds, panCamera, toPoint, zoomCamera, type Size } from './viewport';
+import { fitCamera, getVisibleBounds, panCamera, project, toPoint, zoomCamera, type Size } from './viewport';
 
 // The canvas imports 3.6 MB of outlines, which a screen without a map should not load.
 const MapCanvas = lazy(() => import('./MapCanvas'));
@@ -49,7 +49,11 @@ function SizedMapView({
     setCamera((current) => zoomCamera({ ...current, ...size }, levelCount));
   }
 
-  useImperativeHandle(ref, () => ({ changeZoom, fitBounds: (bounds) => setCamera(fitCamera(bounds, size)) }));
+  useImperativeHandle(ref, () => ({
+    fitBounds: (bounds) => setCamera(fitCamera(bounds, size)),
+    setCenter: (point) => setCamera(({ scale }) => ({ center: project(point), scale })),
+    changeZoom,
+  }));
 
   const reportBounds = useEffectEvent(() => onBoundsChange?.(getVisibleBounds(viewport)));
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Bounds } from '@/api/generated';
+import type { Point } from '@/lib/geo';
 import { useAdapters } from '@/platform';
 import type { MapViewHandle, MapViewProps } from '@/platform/map';
 import { createStyles } from '@/theme';
@@ -14,11 +15,13 @@ type AppMapProps = Omit<MapViewProps, 'ref' | 'initialBounds'> & {
   label: string;
   /** The map moves to these bounds whenever it receives a new object. */
   camera: Bounds;
+  /** The map pans to this point whenever it receives a new object. */
+  focusPoint?: Point;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The map adapter's view with zoom buttons, or a placeholder in a build that has no map. */
-export function AppMap({ label, camera, style, ...mapViewProps }: AppMapProps) {
+export function AppMap({ label, camera, focusPoint, style, ...mapViewProps }: AppMapProps) {
   const { map } = useAdapters();
   const styles = useStyles();
   const mapRef = useRef<MapViewHandle>(null);
@@ -28,6 +31,10 @@ export function AppMap({ label, camera, style, ...mapViewProps }: AppMapProps) {
     if (appliedCamera.current !== camera) mapRef.current?.fitBounds(camera);
     appliedCamera.current = camera;
   }, [camera]);
+
+  useEffect(() => {
+    if (focusPoint) mapRef.current?.setCenter(focusPoint);
+  }, [focusPoint]);
 
   if (!map.isAvailable) return <MapPlaceholder style={style} />;
 

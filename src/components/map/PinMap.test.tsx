@@ -12,7 +12,7 @@ const fitBounds = jest.fn();
 const onChange = jest.fn();
 
 const MapViewSpy = jest.fn(function MapView({ ref }: MapViewProps) {
-  useImperativeHandle(ref, () => ({ fitBounds, changeZoom: jest.fn() }));
+  useImperativeHandle(ref, () => ({ fitBounds, setCenter: jest.fn(), changeZoom: jest.fn() }));
   return null;
 });
 const adapters = { ...createFakeAdapters(), map: { isAvailable: true, View: MapViewSpy } };

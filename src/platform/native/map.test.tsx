@@ -6,12 +6,14 @@ import type { MapViewHandle, MapViewProps } from '../map';
 import { map } from './map';
 
 const mockAnimateToRegion = jest.fn();
+const mockAnimateCamera = jest.fn();
 const mockGetMapBoundaries = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');
   class FakeGoogleMap extends Component {
     animateToRegion = mockAnimateToRegion;
+    animateCamera = mockAnimateCamera;
     getMapBoundaries = mockGetMapBoundaries;
     render() {
       return this.props.children;
@@ -39,6 +41,18 @@ test('fits bounds across the antimeridian with a positive span', () => {
 
   const expectedRegion = { latitude: -18, longitude: 179, latitudeDelta: 4, longitudeDelta: 4 };
   expect(mockAnimateToRegion).toHaveBeenCalledWith(expectedRegion, expect.any(Number));
+});
+
+test('sets the centre without a zoom level', () => {
+  const ref = createRef<MapViewHandle>();
+  renderMap({ ref });
+
+  ref.current?.setCenter({ lat: 1, lng: 2 });
+
+  expect(mockAnimateCamera).toHaveBeenCalledWith(
+    { center: { latitude: 1, longitude: 2 } },
+    expect.anything(),
+  );
 });
 
 test('reports the map’s boundaries after a movement', async () => {

@@ -77,6 +77,7 @@ function GoogleMapView({
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => mapRef.current?.animateToRegion(toRegion(bounds), duration),
+    setCenter: (point) => mapRef.current?.animateCamera({ center: toLatLng(point) }, { duration }),
     async changeZoom(levelCount) {
       const zoom = (await mapRef.current?.getCamera())?.zoom;
       if (zoom !== undefined) mapRef.current?.animateCamera({ zoom: zoom + levelCount }, { duration });
