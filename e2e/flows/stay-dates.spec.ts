@@ -43,13 +43,13 @@ test('a guest suggests new dates and the host accepts them', async ({ openApp })
   await guestPage.getByTestId(`day-${nextApril}-16`).click();
   await guestPage.getByTestId(`day-${nextApril}-19`).click();
   await guestPage.getByRole('button', { name: 'Suggest dates' }).click();
-  await expect(guestPage.getByText(/15–17 Apr \d{4} · 2 nights · 1 guest/)).toBeVisible();
+  await expect(guestPage.getByText(/15–17 Apr \d{4} · 2 nights · 1\sguest/)).toBeVisible();
 
   const hostPage = await openApp(host, `/requests/${stay.id}`);
   await hostPage.getByRole('button', { name: 'Accept dates' }).click();
   await hostPage.getByRole('button', { name: 'Change dates' }).click();
 
-  await expect(guestPage.getByText(/16–19 Apr \d{4} · 3 nights · 1 guest/)).toBeVisible();
+  await expect(guestPage.getByText(/16–19 Apr \d{4} · 3 nights · 1\sguest/)).toBeVisible();
   await expect(guestPage.getByRole('list', { name: 'Timeline' })).toContainText(
     /You suggested 16–19 Apr.*Inês agreed to 16–19 Apr/,
   );

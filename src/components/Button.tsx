@@ -42,7 +42,8 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const styles = useStyles();
-  const { fill, border, text } = getVariantColors(useTheme())[variant];
+  const theme = useTheme();
+  const { fill, border, text } = getVariantColors(theme)[variant];
   const isCompact = compact || variant === 'text';
   return (
     <AppPressable
@@ -59,7 +60,9 @@ export function Button({
       {...pressableProps}
     >
       <View style={[styles.content, busy && styles.hidden]}>
-        {icon && <Icon inline name={icon} size={isCompact ? 18 : 21} style={{ color: text }} />}
+        {icon && !theme.isLargeText && (
+          <Icon inline name={icon} size={isCompact ? 18 : 21} style={{ color: text }} />
+        )}
         <AppText variant={isCompact ? 'label' : 'row'} align="center" style={[styles.label, { color: text }]}>
           {label}
         </AppText>

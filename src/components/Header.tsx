@@ -64,7 +64,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  rule: { paddingBottom: spacing.md, borderBottomWidth: 2, borderBottomColor: colors.primary },
+  // The minimum fits a subtitle, so that the rule does not move when one loads.
+  rule: { minHeight: 72, paddingBottom: spacing.md, borderBottomWidth: 2, borderBottomColor: colors.primary },
   titles: { flex: 1, minHeight: 44, justifyContent: 'center' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

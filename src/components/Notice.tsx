@@ -30,7 +30,8 @@ type NoticeProps = {
 /** An `error` notice is announced to screen readers when it appears or its message changes. */
 export function Notice({ tone = 'info', title, message, icon = iconsByTone[tone], children }: NoticeProps) {
   const styles = useStyles();
-  const { fill, border, text: color } = getToneColors(useTheme(), tone);
+  const theme = useTheme();
+  const { fill, border, text: color } = getToneColors(theme, tone);
   const isError = tone === 'error';
   useAnnouncement(isError ? (message ?? title) : undefined);
 
@@ -43,7 +44,7 @@ export function Notice({ tone = 'info', title, message, icon = iconsByTone[tone]
       ]}
     >
       <Row accessible role={isError ? 'alert' : undefined} gap={title ? 'md' : 'sm'}>
-        <Icon name={icon} size={title ? 32 : 20} style={{ color }} />
+        {!theme.isLargeText && <Icon name={icon} size={title ? 32 : 20} style={{ color }} />}
         <Column fill>
           {title ? (
             <AppText variant="section" style={{ color }}>

@@ -1,6 +1,13 @@
 import type { MemberSummary, StayDates, StayRequestSummary } from '@/api/generated';
 
-import { formatCount, formatDateRange, formatNights, getFirstName, joinDetails } from './format';
+import {
+  formatCount,
+  formatDateRange,
+  formatNights,
+  getFirstName,
+  joinDetails,
+  preventLineBreaks,
+} from './format';
 
 /** "12–15 Mar · 3 nights" */
 export function formatStayDates({ checkIn, checkOut }: StayDates) {
@@ -9,7 +16,7 @@ export function formatStayDates({ checkIn, checkOut }: StayDates) {
 
 /** "12–15 Mar · 3 nights · 1 guest" */
 export function formatStayDetails(request: StayRequestSummary) {
-  return joinDetails(formatStayDates(request), formatCount(request.guests, 'guest'));
+  return joinDetails(formatStayDates(request), preventLineBreaks(formatCount(request.guests, 'guest')));
 }
 
 /** A request outlives its listing, and is then named after its city. */

@@ -10,6 +10,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces spaces with no-break spaces, so that a short phrase wraps as a whole. */
+export function preventLineBreaks(phrase: string) {
+  return phrase.replaceAll(' ', '\u00A0');
+}
+
 /** Measures `text` as the server does: in Unicode code points, after trimming. */
 export function countCharacters(text: string) {
   return Array.from(text.trim()).length;

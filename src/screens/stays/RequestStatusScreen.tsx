@@ -22,15 +22,13 @@ import { RequestFooter } from './RequestFooter';
 import { RequestHeader } from './RequestHeader';
 import { ReviewPrompt } from './ReviewPrompt';
 import { StatusBanner } from './StatusBanner';
-import { Timeline } from './Timeline';
-
-const detailsSkeleton = <SkeletonBlock height={240} radius="card" />;
+import { Timeline, TimelineSkeleton } from './Timeline';
 
 const screenSkeleton = (
   <>
     <SkeletonBlock height={84} radius="card" />
     <RequestCardSkeleton />
-    {detailsSkeleton}
+    <TimelineSkeleton />
   </>
 );
 
@@ -63,7 +61,7 @@ export function RequestStatusScreen({ route }: ScreenProps<'RequestStatus'>) {
             {request?.proposedDates && <ProposalCard request={request} dates={request.proposedDates} />}
             <ListingLink request={summary} />
             {summary.status === 'accepted' && <ArrivalCard request={summary} />}
-            <QueryContent inline query={query} skeleton={detailsSkeleton}>
+            <QueryContent inline query={query} skeleton={<TimelineSkeleton />}>
               {(loadedRequest) => <RequestDetails request={loadedRequest} />}
             </QueryContent>
           </ScrollContent>

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { LinkedText } from '@/components/LinkedText';
+import { SkeletonCircle, SkeletonLine } from '@/components/Skeleton';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
 import { createStyles } from '@/theme';
 
@@ -21,6 +22,24 @@ export function Timeline({ request }: { request: CachedStayRequest }) {
           <TimelineRow key={index} step={step} isLast={index === steps.length - 1} />
         ))}
       </View>
+    </Card>
+  );
+}
+
+export function TimelineSkeleton() {
+  return (
+    <Card>
+      <Column gap="xl">
+        {[0, 1, 2].map((index) => (
+          <Row key={index} gap="md">
+            <SkeletonCircle size={MARKER_SIZE} />
+            <Column fill gap="sm">
+              <SkeletonLine width="55%" />
+              <SkeletonLine width="35%" />
+            </Column>
+          </Row>
+        ))}
+      </Column>
     </Card>
   );
 }

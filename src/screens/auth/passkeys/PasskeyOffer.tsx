@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/overlay';
 import { RowLabel } from '@/components/RowLabel';
 import { useAdapters } from '@/platform';
+import { useTheme } from '@/theme';
 
 import { dismissPasskeyOffer, usePasskeyOfferStore } from './passkey-offer-store';
 import { useAddPasskey } from './use-add-passkey';
@@ -17,6 +18,7 @@ import { useAddPasskey } from './use-add-passkey';
 /** Offers a passkey once after an email sign-in, to a member who has none. */
 export function PasskeyOffer() {
   const { passkeys } = useAdapters();
+  const { isLargeText } = useTheme();
   const isDue = usePasskeyOfferStore((state) => state.isDue) && passkeys.isSupported();
   const { data: overview } = useQuery({ ...getSecurityOverviewOptions(), enabled: isDue });
   const { addPasskey, isAdding, errorMessage } = useAddPasskey();
@@ -42,11 +44,11 @@ export function PasskeyOffer() {
       onClose={dismissPasskeyOffer}
     >
       <Row gap="md">
-        <IconTile icon="flash-outline" />
+        {!isLargeText && <IconTile icon="flash-outline" />}
         <RowLabel label="Sign in with a glance" description="Use your face, fingerprint or screen lock." />
       </Row>
       <Row gap="md">
-        <IconTile icon="shield-checkmark-outline" tone="success" />
+        {!isLargeText && <IconTile icon="shield-checkmark-outline" />}
         <RowLabel label="Safer than a code" description="A passkey works only with Porchlight." />
       </Row>
       <AppText variant="secondary" color="textMuted">
