@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts';
 import { seedChat } from './chat';
 import { seedHosting } from './listings';
 import { seedModeration } from './moderation';
+import { seedNotifications } from './notifications';
 import { seedFeed } from './posts';
 import { seedProfiles } from './profiles';
 import { seedReviews } from './reviews';
@@ -23,4 +24,5 @@ export default async function seedCommunity() {
   await seedChat(sessions);
   await seedFeed(sessions, listingIds);
   await seedModeration(sessions, listingIds);
+  await seedNotifications(sessions);
 }
