@@ -69,3 +69,25 @@ export function SkeletonRows({ count = 6, lineCount = 2 }: { count?: number; lin
     </Card>
   ));
 }
+
+/** The shape of a titled `MenuGroup` whose rows have descriptions. */
+export function SkeletonMenuGroup({ rowCount }: { rowCount: number }) {
+  return (
+    <>
+      <SkeletonLine width="35%" />
+      <Card>
+        <Column gap="xl">
+          {Array.from({ length: rowCount }, (_, index) => (
+            <Row key={index} gap="md">
+              <SkeletonBlock width={40} height={40} radius="tile" />
+              <Column fill gap="sm">
+                <SkeletonLine width="55%" />
+                <SkeletonLine width="90%" />
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Card>
+    </>
+  );
+}

@@ -14,7 +14,7 @@ import { showToast } from '@/components/overlay';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SkeletonBlock, SkeletonLine } from '@/components/Skeleton';
+import { SkeletonMenuGroup } from '@/components/Skeleton';
 import { useStackNavigation } from '@/navigation/stack';
 import { useAdapters } from '@/platform';
 import { clearSession } from '@/stores/session';
@@ -25,10 +25,8 @@ const header = <Header back title="Delete account" subtitle="This can’t be und
 
 const skeleton = (
   <>
-    <SkeletonLine width="40%" />
-    <SkeletonBlock height={200} radius="card" />
-    <SkeletonLine width="30%" />
-    <SkeletonBlock height={140} radius="card" />
+    <SkeletonMenuGroup rowCount={3} />
+    <SkeletonMenuGroup rowCount={3} />{' '}
   </>
 );
 

@@ -89,7 +89,7 @@ function RetainedData({ preview }: PreviewProps) {
         <MenuRow
           icon="chatbubbles-outline"
           label={textCounts}
-          description="They stay readable, from “Deleted member”."
+          description="They stay, with “Deleted member” in place of your name."
         />
       ) : null}
       {isAdmitted && (

@@ -19,14 +19,12 @@ export function ApplicantCard({ applicant }: { applicant: Applicant }) {
   return (
     <Card testID={`applicant-${applicant.id}`}>
       <Column gap="md">
-        <MemberRow
-          member={applicant}
-          subtitle={joinDetails(organization, `applied ${formatTimeAgo(appliedAt)}`)}
-        />
+        <MemberRow member={applicant} subtitle={organization} />
         <Card variant="muted">
           <AppText>{reason}</AppText>
         </Card>
         <Column gap="xs">
+          <DetailRow icon="time-outline" text={`Applied ${formatTimeAgo(appliedAt)}`} />
           <DetailRow icon="mail-outline" text={email} />
           {applicant.verified && (
             <DetailRow

@@ -1,5 +1,5 @@
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { SkeletonBlock, SkeletonCircle, SkeletonLine, SkeletonRows } from '@/components/Skeleton';
 
 import { PROFILE_AVATAR_SIZE } from './ProfileHero';
@@ -19,8 +19,18 @@ export function ProfileSkeleton({ includesHero }: { includesHero: boolean }) {
           </Column>
         </Card>
       )}
-      <SkeletonBlock height={68} radius="card" />
-      <SkeletonRows count={2} />
+      <Card>
+        <Row>
+          {[0, 1, 2].map((index) => (
+            <Column key={index} fill align="center" gap="sm">
+              <SkeletonLine width="35%" />
+              <SkeletonLine width="65%" />
+            </Column>
+          ))}
+        </Row>
+      </Card>
+      <SkeletonLine width="35%" />
+      <SkeletonRows count={2} lineCount={3} />
     </>
   );
 }

@@ -15,7 +15,7 @@ import { showToast } from '@/components/overlay';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
+import { SkeletonMenuGroup, SkeletonRows } from '@/components/Skeleton';
 import { StayRequestCard } from '@/components/StayRequestCard';
 import { formatCount, getFirstName } from '@/lib/format';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
@@ -27,7 +27,7 @@ const header = <Header back="close" title="Block member" subtitle="You can unblo
 const skeleton = (
   <>
     <SkeletonRows count={1} />
-    <SkeletonBlock height={240} radius="card" />
+    <SkeletonMenuGroup rowCount={2} />
   </>
 );
 

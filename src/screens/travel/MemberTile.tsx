@@ -25,9 +25,9 @@ export function MemberTile({ member, caption, onPress }: MemberTileProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ isLargeText, spacing }) => ({
   tile: {
-    maxWidth: 280,
+    maxWidth: isLargeText ? 340 : 280,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -6,14 +6,20 @@ import { getSuspensionPreviewOptions } from '@/api/generated/@tanstack/react-que
 import { Header } from '@/components/Header';
 import { showToast } from '@/components/overlay';
 import { QueryScreen } from '@/components/QueryScreen';
-import { SkeletonBlock } from '@/components/Skeleton';
+import { SkeletonBlock, SkeletonLine, SkeletonMenuGroup } from '@/components/Skeleton';
 import { getFirstName } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/stack';
 import { refreshContent } from '@/screens/moderation/refresh-content';
 
 import { SuspensionForm } from './SuspensionForm';
 
-const skeleton = [240, 150].map((height) => <SkeletonBlock key={height} height={height} radius="card" />);
+const skeleton = (
+  <>
+    <SkeletonMenuGroup rowCount={3} />
+    <SkeletonLine width="20%" />
+    <SkeletonBlock height={120} radius="input" />
+  </>
+);
 
 export function SuspendMemberScreen({ navigation, route }: ScreenProps<'SuspendMember'>) {
   const { memberId, reportId } = route.params;

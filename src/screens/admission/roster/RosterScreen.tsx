@@ -10,6 +10,7 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatCount, joinDetails } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/stack';
@@ -47,6 +48,7 @@ export function RosterScreen({ navigation }: ScreenProps<'Roster'>) {
     <Screen header={<Header back title="Roster" subtitle={formatTotals(totals)} trailing={importButton} />}>
       <PagedList
         query={entries}
+        skeleton={<SkeletonRows lineCount={3} />}
         header={totals?.entryCount === 0 && !searchText ? null : searchField}
         renderItem={({ item }) => <RosterEntryCard key={item.id} entry={item} />}
         empty={
