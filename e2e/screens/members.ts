@@ -46,6 +46,12 @@ defineScreens('members', [
     states: ['loading', 'error', 'offline', 'unavailable'],
   },
   {
+    name: 'profile-listings',
+    member: 'amara',
+    path: createProfilePathFinder('ines'),
+    prepare: (page) => page.getByRole('button', { name: 'Listings' }).click(),
+  },
+  {
     name: 'profile-reviews',
     member: 'amara',
     path: createProfilePathFinder('ines'),

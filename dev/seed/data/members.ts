@@ -202,7 +202,7 @@ const members = {
     name: 'ليلى حداد',
     organization: 'Dar Al Hikaya',
     city: 'Amman, Jordan',
-    bio: 'أعمل في التعليم وأحب الطبخ للضيوف. I run storytelling workshops for teachers.',
+    bio: 'أعمل في التعليم وأحب الطبخ للضيوف.',
     reason: 'I would like to welcome fellows to Amman.',
     status: 'approved',
     joinedDaysAgo: 260,

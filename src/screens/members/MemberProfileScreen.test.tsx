@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { ScrollView } from 'react-native';
 
 import { queryClient } from '@/api';
 import type { DirectoryPage, MemberProfile, Viewer } from '@/api/generated';
 import { listMembersQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { apiMock, buildErrorBody, buildMemberSummary, renderScreen } from '@/testing';
+import { apiMock, buildErrorBody, buildMemberSummary, pressButton, renderScreen } from '@/testing';
+import { buildListingSummary } from '@/testing/listing-builders';
 
 import { MemberProfileScreen } from './MemberProfileScreen';
 
@@ -59,6 +61,22 @@ test('opens the LinkedIn URL', async () => {
   fireEvent.press(screen.getByRole('link', { name: 'LinkedIn' }));
 
   expect(openURL).toHaveBeenCalledWith('https://www.linkedin.com/in/ines');
+});
+
+test('the Listings button scrolls to the listings', async () => {
+  apiMock.onGet('/members/ines').reply(200, { ...profile, listings: [buildListingSummary()] });
+  renderScreen(MemberProfileScreen, { params: { memberId: 'ines' } });
+  fireEvent(await screen.findByText('Stay with Inês'), 'layout', { nativeEvent: { layout: { y: 520 } } });
+
+  await pressButton('Listings');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 520 });
+});
+
+test('has no Listings button for a member without listings', async () => {
+  await renderProfile();
+
+  expect(screen.queryByRole('button', { name: 'Listings' })).toBeNull();
 });
 
 test.each([

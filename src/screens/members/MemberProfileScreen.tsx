@@ -1,4 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { hasErrorCode } from '@/api';
 import { getMemberProfileOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -22,6 +24,9 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
   const viewer = useViewer();
   const isOwn = memberId === viewer.id;
   const query = useQuery(getMemberProfileOptions({ path: { memberId } }));
+  const scrollViewRef = useRef<ScrollView>(null);
+  const listingsOffsetRef = useRef(0);
+  const scrollToListings = () => scrollViewRef.current?.scrollTo({ y: listingsOffsetRef.current });
 
   function getSummary() {
     if (isOwn) return buildOwnSummary(viewer);
@@ -40,8 +45,10 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
         />
       }
     >
-      <ScrollContent onRefresh={query.refetch}>
-        {member && <ProfileHero member={member} profile={query.data} isOwn={isOwn} />}
+      <ScrollContent ref={scrollViewRef} onRefresh={query.refetch}>
+        {member && (
+          <ProfileHero member={member} profile={query.data} isOwn={isOwn} onShowListings={scrollToListings} />
+        )}
         {isOwn && <OwnProfileHints />}
         <QueryContent
           inline
@@ -55,7 +62,13 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
           {(profile) => (
             <>
               <ProfileStats profile={profile} />
-              <ProfileListings profile={profile} isOwn={isOwn} />
+              <ProfileListings
+                profile={profile}
+                isOwn={isOwn}
+                onLayout={({ nativeEvent }) => {
+                  listingsOffsetRef.current = nativeEvent.layout.y;
+                }}
+              />
               <ProfileReviews profile={profile} isOwn={isOwn} />
             </>
           )}

@@ -23,12 +23,13 @@ type ProfileHeroProps = {
   /** Absent until it has loaded. */
   profile?: MemberProfile;
   isOwn: boolean;
+  onShowListings: () => void;
 };
 
-export function ProfileHero({ member, profile, isOwn }: ProfileHeroProps) {
+export function ProfileHero({ member, profile, isOwn, onShowListings }: ProfileHeroProps) {
   const styles = useStyles();
   const { navigate } = useStackNavigation();
-  const { bio, cohort, hosting, linkedinUrl } = profile ?? {};
+  const { bio, cohort, hosting, linkedinUrl, listings = [] } = profile ?? {};
   const details = joinDetails(member.organization, member.city && `${member.city}, ${member.country}`);
 
   return (
@@ -54,6 +55,19 @@ export function ProfileHero({ member, profile, isOwn }: ProfileHeroProps) {
       )}
       {bio ? <LinkedText align="center">{bio}</LinkedText> : null}
       <ButtonRow>
+        {!isOwn && listings.length > 0 && (
+          <Button compact variant="outline" icon="home-outline" label="Listings" onPress={onShowListings} />
+        )}
+        {linkedinUrl && (
+          <Button
+            compact
+            role="link"
+            variant="outline"
+            icon="logo-linkedin"
+            label="LinkedIn"
+            onPress={() => openLink(linkedinUrl)}
+          />
+        )}
         {isOwn ? (
           <Button
             compact
@@ -69,23 +83,13 @@ export function ProfileHero({ member, profile, isOwn }: ProfileHeroProps) {
             onPress={() => navigate('Chat', { memberId: member.id })}
           />
         )}
-        {linkedinUrl && (
-          <Button
-            compact
-            role="link"
-            variant="outline"
-            icon="logo-linkedin"
-            label="LinkedIn"
-            onPress={() => openLink(linkedinUrl)}
-          />
-        )}
       </ButtonRow>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  card: { gap: spacing.md, padding: 18, borderRadius: radii.sheet },
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.sheet },
   avatarRing: {
     alignSelf: 'center',
     marginBottom: spacing.xs,

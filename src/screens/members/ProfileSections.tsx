@@ -1,5 +1,8 @@
+import type { ViewProps } from 'react-native';
+
 import type { MemberProfile } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
 import { ListingRow } from '@/components/ListingRow';
 import { MenuGroup } from '@/components/MenuGroup';
 import { MenuRow } from '@/components/MenuRow';
@@ -10,21 +13,25 @@ import { useStackNavigation } from '@/navigation/stack';
 
 type SectionProps = { profile: MemberProfile; isOwn: boolean };
 
-export function ProfileListings({ profile: { member, listings }, isOwn }: SectionProps) {
+export function ProfileListings({
+  profile: { member, listings },
+  isOwn,
+  onLayout,
+}: SectionProps & Pick<ViewProps, 'onLayout'>) {
   const { navigate } = useStackNavigation();
   if (listings.length === 0) return null;
 
-  const owner = isOwn ? 'Your' : `${getFirstName(member.name)}’s`;
+  const ownTitle = listings.length === 1 ? 'Your place' : 'Your places';
   return (
-    <>
+    <Column gap="md" onLayout={onLayout}>
       <SectionTitle
-        title={`${owner} ${listings.length === 1 ? 'place' : 'places'}`}
+        title={isOwn ? ownTitle : `Stay with ${getFirstName(member.name)}`}
         action={isOwn ? { label: 'Manage', onPress: () => navigate('MyListings') } : undefined}
       />
       {listings.map((listing) => (
         <ListingRow key={listing.id} listing={listing} />
       ))}
-    </>
+    </Column>
   );
 }
 

@@ -14,11 +14,13 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
 import { refreshViewer, useViewer } from '@/stores/session';
+import { useTheme } from '@/theme';
 
 const externalLinkIcon = <Icon name="open-outline" size={18} />;
 
 export function AboutScreen() {
   const { name, rules, contactEmail } = useViewer().community;
+  const { isLargeText } = useTheme();
 
   return (
     <Screen
@@ -27,7 +29,7 @@ export function AboutScreen() {
       <ScrollContent onRefresh={refreshViewer}>
         <Card variant="highlight">
           <Row gap="md">
-            <Logo size={56} />
+            {!isLargeText && <Logo size={56} />}
             <Column fill>
               <AppText variant="section">{name}</AppText>
               <AppText variant="secondary" color="textMuted">

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { formatDateTime, joinDetails } from '@/lib/format';
+import { formatDateTime, joinDetails, preventLineBreaks } from '@/lib/format';
 import { useTheme } from '@/theme';
 
 import { describeAuditEntry } from './describe-audit-entry';
@@ -47,7 +47,10 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }) {
         <Column fill gap="xxs">
           <AppText variant="label">{text}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {joinDetails(entry.admin?.name ?? 'Server operator', formatDateTime(entry.createdAt))}
+            {joinDetails(
+              entry.admin?.name ?? 'Server operator',
+              preventLineBreaks(formatDateTime(entry.createdAt)),
+            )}
           </AppText>
         </Column>
       </Row>

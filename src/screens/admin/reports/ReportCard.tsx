@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Tag } from '@/components/Tag';
 import type { Tone } from '@/components/tone';
-import { formatCount, formatTimeAgo, joinDetails } from '@/lib/format';
+import { formatCount, formatTimeAgo, joinDetails, preventLineBreaks } from '@/lib/format';
 import { useTheme } from '@/theme';
 
 import { ReportActions } from './ReportActions';
@@ -56,7 +56,7 @@ function ReportRow({ report: { reason, details, reporter, createdAt } }: { repor
         <AppText variant="label">{reason}</AppText>
         {details ? <AppText variant="secondary">{details}</AppText> : null}
         <AppText variant="secondary" color="textMuted">
-          {joinDetails(`Reported by ${reporter.name}`, formatTimeAgo(createdAt))}
+          {joinDetails(`Reported by ${reporter.name}`, preventLineBreaks(formatTimeAgo(createdAt)))}
         </AppText>
       </Column>
     </Row>
