@@ -1,9 +1,7 @@
 -- name: SearchRosterEntries :many
--- The pattern escapes \, % and _, and lets anything stand between the words of query_text.
 SELECT * FROM roster_entries
 WHERE email > @after_email
-  AND search_text LIKE
-      '%' || replace(regexp_replace(normalize_search_text(@query_text::text), '[\\%_]', '\\\&', 'g'), ' ', '%') || '%'
+  AND search_text LIKE build_search_pattern(@query_text::text)
 ORDER BY email
 LIMIT @row_limit::integer;
 
