@@ -78,6 +78,12 @@ defineScreens('auth', [
     },
   },
   { name: 'application-pending', member: 'sara', path: '/', states: ['offline'] },
+  {
+    name: 'application-edit',
+    member: 'sara',
+    path: '/',
+    prepare: (page) => page.getByRole('button', { name: 'Edit application' }).click(),
+  },
   { name: 'application-rejected', member: 'victor', path: '/' },
   { name: 'member-suspended', member: 'marcus', path: '/' },
   { name: 'security', member: 'ines', path: '/security', states: ['loading', 'error', 'offline'] },
@@ -94,6 +100,16 @@ defineScreens('auth', [
     },
   },
   { name: 'change-email', member: 'ines', path: '/security/email' },
+  {
+    name: 'change-email-code',
+    member: 'ines',
+    path: '/security/email',
+    prepare: async (page) => {
+      await page.getByLabel('New email').fill(generateEmail().slice(-20));
+      await page.getByRole('button', { name: 'Send code' }).click();
+      await page.getByLabel('6-digit code').waitFor();
+    },
+  },
   {
     name: 'crash',
     member: 'sara',

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { listListings } from '@/api/generated';
 
 import type { MemberSession } from '../../dev/fixtures/members';
+import { respondWithError } from '../support/network';
 import { defineScreens } from '../support/screens';
 
 function findListingPath(titlePrefix: string) {
@@ -46,12 +47,22 @@ defineScreens('explore', [
   { ...explore, name: 'list', states: ['loading', 'error', 'offline'] },
   { ...explore, name: 'destination', prepare: (page) => typeCity(page, '') },
   { ...explore, name: 'destination-results', prepare: (page) => typeCity(page, 'Pari') },
+  { ...explore, name: 'destination-no-results', prepare: (page) => typeCity(page, 'Xqzw') },
   { ...explore, name: 'dates', prepare: (page) => page.getByRole('button', { name: 'Any dates' }).click() },
   { ...explore, name: 'guests', prepare: (page) => page.getByRole('button', { name: '1 guest' }).click() },
   { ...explore, name: 'no-results', prepare: (page) => selectCity(page, 'Dublin, Ireland') },
   { ...explore, name: 'map-selected', prepare: (page) => pressMarkerInLisbon(page, 'Sunny room') },
   { ...explore, name: 'map-stacked', prepare: (page) => pressMarkerInLisbon(page, '2 stays') },
   { ...explore, name: 'map-empty', prepare: (page) => openMap(page, 'Dublin, Ireland') },
+  {
+    ...explore,
+    name: 'map-failed',
+    prepare: async (page) => {
+      await page.route('**/map/markers?*', respondWithError(500, 'internal_error'));
+      await openMap(page, 'Lisbon, Portugal');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
   {
     ...explore,
     name: 'map-world',

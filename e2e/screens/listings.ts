@@ -23,6 +23,12 @@ defineScreens('listings', [
   { name: 'my-listings', member: 'amara', path: '/my-listings', states: ['loading', 'error', 'offline'] },
   { name: 'my-listings-empty', member: 'kwame', path: '/my-listings' },
   {
+    name: 'menu',
+    member: 'amara',
+    path: '/my-listings',
+    prepare: (page) => clickButton(page, 'More options'),
+  },
+  {
     name: 'delete',
     member: 'amara',
     path: '/my-listings',
@@ -37,6 +43,15 @@ defineScreens('listings', [
     member: 'amara',
     path: '/listing-editor',
     prepare: (page) => clickButton(page, 'Next'),
+  },
+  {
+    name: 'new-discard',
+    member: 'amara',
+    path: '/listing-editor',
+    async prepare(page) {
+      await page.getByLabel('Title').fill('Blue attic under the beams');
+      await clickButton(page, 'Close');
+    },
   },
   {
     name: 'new-failed-upload',
@@ -61,8 +76,9 @@ defineScreens('listings', [
     states: ['loading', 'error', 'unavailable'],
   },
   { name: 'edit-location', member: 'ines', path: buildEditorPath('published', 'location') },
+  { name: 'edit-dates-booked', member: 'ines', path: buildEditorPath('published', 'dates') },
   {
-    name: 'edit-dates',
+    name: 'edit-dates-blocked',
     member: 'ines',
     path: buildEditorPath('published', 'dates'),
     prepare: (page) => clickButton(page, 'Next month'),

@@ -66,6 +66,7 @@ defineScreens('stays', [
   { name: 'guest-completed', member, path: buildRequestPath('guest', 'completed', 'Thandiwe') },
   { name: 'host-pending', member, path: unansweredPath },
   { name: 'host-accept-sheet', member, path: unansweredPath, prepare: pressButton('Accept') },
+  { name: 'host-decline-sheet', member, path: unansweredPath, prepare: pressButton('Decline') },
   { name: 'host-conflict', member, path: buildRequestPath('host', 'pending', 'Tom') },
   { name: 'host-in-progress', member, path: buildRequestPath('host', 'accepted', 'Kwame') },
   { name: 'host-long-name', member: 'beatriz', path: buildRequestPath('host', 'completed', 'María') },
