@@ -65,7 +65,7 @@ const useStyles = createStyles(({ colors, isLargeText, spacing }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  action: { minWidth: 158 },
+  action: { minWidth: '44%' },
   summaryRow: isLargeText
     ? { gap: spacing.sm }
     : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -1,5 +1,5 @@
 import type { Review } from '@/api/generated';
-import { formatMonth, joinDetails } from '@/lib/format';
+import { formatMonth } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
 
@@ -34,7 +34,7 @@ export function ReviewCard({ review }: { review: Review }) {
       <Column gap="sm">
         <MemberRow
           member={author}
-          subtitle={joinDetails(roleLabels[review.authorRole], formatMonth(review.createdAt))}
+          subtitle={roleLabels[review.authorRole]}
           onPress={
             author.deleted ? undefined : () => navigation.navigate('MemberProfile', { memberId: author.id })
           }
@@ -49,19 +49,24 @@ export function ReviewCard({ review }: { review: Review }) {
             )
           }
         />
-        <Row accessible role="img" aria-label={`Rated ${review.rating} out of 5`} gap="xxs">
-          {STAR_VALUES.map((value) => (
-            <Icon
-              key={value}
-              inline
-              name={value <= review.rating ? 'star' : 'star-outline'}
-              size={15}
-              color="star"
-            />
-          ))}
+        <Row wrap gap="sm">
+          <Stars rating={review.rating} />
+          <AppText variant="secondary" color="textMuted">
+            {formatMonth(review.createdAt)}
+          </AppText>
         </Row>
         <AppText align="auto">{review.text}</AppText>
       </Column>
     </Card>
+  );
+}
+
+function Stars({ rating }: { rating: number }) {
+  return (
+    <Row accessible role="img" aria-label={`Rated ${rating} out of 5`} gap="xxs">
+      {STAR_VALUES.map((value) => (
+        <Icon key={value} inline name={value <= rating ? 'star' : 'star-outline'} size={15} color="star" />
+      ))}
+    </Row>
   );
 }

@@ -86,6 +86,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     position: 'absolute',
     top: spacing.md,
     right: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

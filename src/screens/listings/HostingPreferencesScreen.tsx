@@ -11,7 +11,7 @@ import { Column } from '@/components/Layout';
 import { MenuGroup } from '@/components/MenuGroup';
 import { showToast } from '@/components/overlay';
 import { QueryScreen } from '@/components/QueryScreen';
-import { SkeletonBlock } from '@/components/Skeleton';
+import { SkeletonBlock, SkeletonLine, SkeletonRows } from '@/components/Skeleton';
 import { formatCount } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -20,9 +20,13 @@ import { invalidateListings } from './invalidate-listings';
 
 const header = <Header back title="Hosting preferences" subtitle="For all of your listings" />;
 
-const skeleton = [76, 68, 68, 150].map((height, index) => (
-  <SkeletonBlock key={index} height={height} radius="card" />
-));
+const skeleton = (
+  <>
+    <SkeletonRows count={3} />
+    <SkeletonLine width="35%" />
+    <SkeletonBlock height={118} radius="input" />
+  </>
+);
 
 export function HostingPreferencesScreen() {
   const query = useQuery(getHostingPreferencesOptions());

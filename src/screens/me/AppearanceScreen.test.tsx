@@ -22,7 +22,8 @@ test('choosing a theme recolours the preview', () => {
 });
 
 test('choosing a text size resizes the preview', () => {
-  chooseOption('Largest');
+  renderScreen(AppearanceScreen);
+  fireEvent.press(screen.getByRole('tab', { name: 'Largest' }));
   expect(screen.getByText(/This is how/)).toHaveStyle({ fontSize: 22 });
 });
 

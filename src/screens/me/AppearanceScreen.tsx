@@ -1,9 +1,8 @@
-import { Chip } from '@/components/Chip';
 import { Field, OptionCards, type Option } from '@/components/form';
 import { Header } from '@/components/Header';
-import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { SegmentedControl, type Segment } from '@/components/SegmentedControl';
 import { useAppearanceStore, useTheme, type ColorMode, type TextSize } from '@/theme';
 
 import { AppearancePreview } from './AppearancePreview';
@@ -25,7 +24,7 @@ const colorModeOptions: Option<ColorMode>[] = [
   },
 ];
 
-const textSizeOptions: Option<TextSize>[] = [
+const textSizeOptions: Segment<TextSize>[] = [
   { value: 'small', label: 'Small' },
   { value: 'medium', label: 'Default' },
   { value: 'large', label: 'Large' },
@@ -41,18 +40,12 @@ export function AppearanceScreen() {
       <ScrollContent contentContainerStyle={{ gap: spacing.lg }}>
         <AppearancePreview />
         <Field label="Text size" hint="On top of your phone’s own text size.">
-          <Row wrap gap="sm" role="radiogroup" aria-label="Text size">
-            {textSizeOptions.map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                selected={value === textSize}
-                onPress={() => setTextSize(value)}
-                style={{ flexGrow: 1 }}
-              />
-            ))}
-          </Row>
+          <SegmentedControl
+            label="Text size"
+            options={textSizeOptions}
+            value={textSize}
+            onChange={setTextSize}
+          />
         </Field>
         <OptionCards label="Theme" options={colorModeOptions} value={colorMode} onChange={setColorMode} />
       </ScrollContent>

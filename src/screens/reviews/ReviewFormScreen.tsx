@@ -1,12 +1,14 @@
 import type { StayRequest } from '@/api/generated';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { ReviewCard } from '@/components/ReviewCard';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SkeletonBlock, SkeletonLine } from '@/components/Skeleton';
+import { SkeletonBlock, SkeletonCircle, SkeletonLine } from '@/components/Skeleton';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
 import { useStayRequest } from '@/hooks/use-stay-request';
 
@@ -16,7 +18,15 @@ const header = <Header back="close" title="Your review" />;
 
 const skeleton = (
   <>
-    <SkeletonBlock height={240} radius="card" />
+    <Card padding="lg">
+      <Column align="center" gap="lg">
+        <SkeletonCircle size={72} />
+        <SkeletonLine width="75%" />
+        <SkeletonLine width="45%" />
+        <SkeletonBlock width="80%" height={44} radius="pill" />
+        <SkeletonLine width="30%" />
+      </Column>
+    </Card>
     <SkeletonLine width="30%" />
     <SkeletonBlock height={140} radius="input" />
   </>

@@ -57,7 +57,9 @@ export function CodeForm({ header, submitLabel, sentCode, sendCode, onSubmit }: 
     <FormLayout header={header} footer={footer}>
       <Column gap="xxs">
         <AppText color="textMuted">Enter the 6-digit code we sent to</AppText>
-        <AppText variant="row">{sentCode.email}</AppText>
+        <AppText variant="row" maxScale={1.4}>
+          {sentCode.email}
+        </AppText>
       </Column>
       <Column gap="sm">
         <CodeInput value={code} isInvalid={hasErrorCode(error, 'wrong_code')} onChange={handleChange} />

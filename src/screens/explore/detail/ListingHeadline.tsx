@@ -5,18 +5,20 @@ import { RatingLabel } from '@/components/RatingLabel';
 import { Tag } from '@/components/Tag';
 import { formatCount } from '@/lib/format';
 import { placeTypes } from '@/lib/place-types';
+import { useTheme } from '@/theme';
 
 export function ListingHeadline({ listing, maxNights }: { listing: ListingSummary; maxNights?: number }) {
+  const { spacing } = useTheme();
   const { label, icon } = placeTypes[listing.placeType];
   return (
     <>
       <Column gap="xs">
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxScale={1.6}>
           {listing.title}
         </AppText>
-        <Row wrap gap="xs">
+        <Row wrap style={{ columnGap: spacing.sm }}>
           <AppText variant="secondary" color="textMuted">
-            {listing.city}, {listing.country} ·
+            {listing.city}, {listing.country}
           </AppText>
           <RatingLabel showCount rating={listing.rating} />
         </Row>

@@ -49,7 +49,7 @@ export function LocationStep({ form, isDraft }: StepProps & { isDraft: boolean }
         form={form}
         name="address"
         label="Street address"
-        placeholder="Street, number, floor and postcode"
+        placeholder="Street, number, floor"
         privacyNote="Only guests you accept see it, and only until their stay ends."
         autoComplete="street-address"
         autoCapitalize="words"

@@ -30,7 +30,7 @@ export function PhotosStep({
         form={form}
         name="title"
         label="Title"
-        placeholder="Sunny room near the park"
+        placeholder="Sunny garden room"
         returnKeyType="done"
       />
       <OptionCards label="Type of place" options={placeTypeOptions} {...placeType} />
