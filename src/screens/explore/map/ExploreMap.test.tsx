@@ -93,6 +93,15 @@ test('a pin shows its card from the marker’s own data', async () => {
   expect(screen.getByText('Brick loft')).toBeOnTheScreen();
 });
 
+test('a pressed pin moves to the centre', async () => {
+  mockMarkers({ lat: 1, lng: 2, count: 1, listing: buildListingSummary({ title: 'Brick loft' }) });
+  renderScreen(ExploreMap, { viewer });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Brick loft' }));
+
+  await expectMapCenter({ lat: 1, lng: 2 });
+});
+
 test('a cluster zooms to its bounds', async () => {
   mockMarkers({ lat: 11, lng: 21, count: 4, bounds: { south: 10, west: 20, north: 12, east: 22 } });
   renderScreen(ExploreMap, { viewer });

@@ -27,7 +27,7 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
   const styles = useStyles();
   const filterQuery = buildFilterQuery(useExploreFilters());
   const [visibleBounds, setVisibleBounds] = useState<Bounds>();
-  const [selectedListingId, setSelectedListingId] = useState<string>();
+  const [pressedMarker, setPressedMarker] = useState<MapMarker>();
   const [stackedPoint, setStackedPoint] = useState<Point>();
 
   const query = useQuery({
@@ -38,11 +38,11 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
     meta: { persist: false },
   });
   const markers = query.data ?? [];
-  const selectedMarker = markers.find(({ listing }) => listing && listing.id === selectedListingId);
+  const selectedMarker = markers.find(({ listing }) => listing && listing.id === pressedMarker?.listing?.id);
 
   function selectMarker(marker: MapMarker) {
     playSelectionHaptic();
-    setSelectedListingId(marker.listing?.id);
+    setPressedMarker(marker);
     if (marker.bounds) onCameraChange(padBounds(marker.bounds));
     else if (marker.count > 1) setStackedPoint(marker);
   }
@@ -52,17 +52,19 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
       <AppMap
         label="Map of stays"
         camera={camera}
+        // The centre is clear of the listing's card.
+        focusPoint={pressedMarker?.listing ? pressedMarker : undefined}
         markers={markers.map((marker) =>
           buildMapViewMarker(marker, marker === selectedMarker, () => selectMarker(marker)),
         )}
         circle={selectedMarker && { center: selectedMarker, radiusKm: APPROXIMATE_RADIUS_KM }}
-        onPress={() => setSelectedListingId(undefined)}
+        onPress={() => setPressedMarker(undefined)}
         onBoundsChange={(bounds) => setVisibleBounds(normalizeBounds(bounds))}
         style={styles.map}
       />
       <View style={styles.overlay}>
         <LocateButton onLocate={(position) => onCameraChange(getCityBounds(position))} />
-        {selectedMarker?.listing && <ListingRow listing={selectedMarker.listing} style={styles.card} />}
+        {selectedMarker?.listing && <ListingRow floating listing={selectedMarker.listing} />}
         {query.isError && (
           <MapNotice
             message="We couldn’t load stays here"
@@ -80,7 +82,7 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
   );
 }
 
-const useStyles = createStyles(({ shadows, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   map: { flex: 1, marginTop: spacing.xs },
   overlay: {
     position: 'absolute',
@@ -91,5 +93,4 @@ const useStyles = createStyles(({ shadows, spacing }) => ({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  card: { boxShadow: shadows.floating },
 }));
