@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { StayRequestSummary } from '@/api/generated';
 import { formatStayDetails, getShortName, getStayTitle } from '@/lib/stay-format';
@@ -88,13 +87,12 @@ function SummaryLayout({
   title,
   children,
 }: SummaryRowProps & { image: ReactNode; title: string }) {
-  const styles = useStyles();
   const { isLargeText } = useTheme();
 
   return (
-    <View style={[styles.content, !isLargeText && styles.horizontal]}>
-      {image}
-      <Column fill={!isLargeText} gap="xxs" justify="center">
+    <Row gap="md" align="stretch">
+      {!isLargeText && image}
+      <Column fill gap="xxs" justify="center">
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
@@ -103,13 +101,11 @@ function SummaryLayout({
         </AppText>
         {children}
       </Column>
-    </View>
+    </Row>
   );
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  content: { gap: spacing.md },
-  horizontal: { flexDirection: 'row' },
   photo: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radii.photo },
   tags: { marginTop: spacing.xs },
 }));

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { getToneColors } from '@/components/tone';
-import { formatTimeAgo } from '@/lib/format';
+import { capitalizeFirstLetter, formatTimeAgo } from '@/lib/format';
 import { createStyles, useTheme } from '@/theme';
 
 import { notificationIcons } from './notification-icons';
@@ -36,7 +36,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             {body}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {age}
+            {capitalizeFirstLetter(age)}
           </AppText>
         </Column>
       </Row>

@@ -36,7 +36,7 @@ const categories: Category[] = [
     name: 'reviews',
     icon: 'star-outline',
     label: 'Reviews',
-    description: 'After a stay, and when you get one',
+    description: 'Reminders to write one, and reviews of you',
   },
 ];
 

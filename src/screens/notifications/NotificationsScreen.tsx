@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { showErrorToast } from '@/components/overlay';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
 import { useBadgeCounts } from '@/hooks/use-badge-counts';
 import type { ScreenProps } from '@/navigation/stack';
 
@@ -48,6 +49,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <PagedList
         query={notifications}
         header={<PermissionPrompt reason="Hear about requests and messages as they arrive." />}
+        skeleton={<SkeletonRows lineCount={3} />}
         renderItem={({ item }) => (
           <NotificationRow notification={item} onPress={() => openNotification(item)} />
         )}
@@ -55,7 +57,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           <EmptyState
             icon="notifications-outline"
             title="No notifications yet"
-            message="Requests, replies and reviews will show up here."
+            message="Requests, replies and reviews appear here."
             action={{
               label: 'Notification settings',
               onPress: () => navigation.navigate('NotificationSettings'),

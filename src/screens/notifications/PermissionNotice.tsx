@@ -10,7 +10,7 @@ export function PermissionPrompt({ reason }: { reason: string }) {
   if (permission !== 'undetermined') return null;
 
   return (
-    <Notice icon="notifications" message={reason}>
+    <Notice tone="neutral" icon="notifications" message={reason}>
       <Button compact variant="outline" label="Turn on notifications" onPress={requestPermission} />
     </Notice>
   );

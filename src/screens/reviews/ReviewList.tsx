@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { PagedList } from '@/components/PagedList';
 import { ReviewCard } from '@/components/ReviewCard';
+import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
 import { formatCount } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -45,6 +46,12 @@ export function ReviewList({ query }: { query: ReviewQuery }) {
         firstPage?.rating && <RatingSummary subjectName={firstPage.subjectName} rating={firstPage.rating} />
       }
       renderItem={({ item }) => <ReviewCard review={item} />}
+      skeleton={
+        <>
+          <SkeletonBlock height={132} radius="card" />
+          <SkeletonRows count={4} lineCount={3} />
+        </>
+      }
       empty={
         <EmptyState
           icon="star-outline"

@@ -18,7 +18,7 @@ function MemberReviewList({ memberId }: { memberId: string }) {
   return <ReviewList query={usePagedQuery(listMemberReviewsInfiniteOptions({ path: { memberId } }))} />;
 }
 
-export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
+export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   const { listingId, memberId } = route.params ?? {};
 
   function renderList() {
@@ -29,6 +29,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
         icon="link-outline"
         title="This link is incomplete"
         message="Open the reviews from a listing or a profile."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
       />
     );
   }

@@ -13,7 +13,7 @@ import { formatTimeOfDay } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
 import type { CalendarEvent } from '@/platform/calendar';
 import { useExactLocations } from '@/stores/exact-locations';
-import { createStyles } from '@/theme';
+import { createStyles, useTheme } from '@/theme';
 
 function openDirections({ lat, lng }: ExactLocation) {
   const url = Platform.select({
@@ -36,6 +36,7 @@ function buildCalendarEvent(request: StayRequestSummary, location?: ExactLocatio
 
 /** Shows an accepted guest where to go, and reminds the host of what the guest can see. */
 export function ArrivalCard({ request }: { request: StayRequestSummary }) {
+  const { isLargeText } = useTheme();
   const addToCalendar = useAddToCalendar();
   const location = useExactLocations(
     ({ entries }) => entries.find(({ requestId }) => requestId === request.id)?.location,
@@ -47,7 +48,7 @@ export function ArrivalCard({ request }: { request: StayRequestSummary }) {
     <Card>
       <Column gap="md">
         <Row gap="md">
-          <IconTile icon="key-outline" />
+          {!isLargeText && <IconTile icon="key-outline" />}
           <Column fill>
             <AppText selectable variant="row">
               {location?.address ?? `${name} has your address`}

@@ -22,7 +22,6 @@ export function RequestFooter({ request }: { request: CachedStayRequest }) {
     },
     actions.includes('review') && {
       label: 'Leave a review',
-      icon: 'star-outline',
       onPress: () => navigation.navigate('ReviewForm', { requestId }),
     },
     request.hasConflict &&
@@ -47,7 +46,8 @@ export function RequestFooter({ request }: { request: CachedStayRequest }) {
     if (actions.includes('decline')) return { label: 'Decline', onPress: () => setOpenDecision('decline') };
     if (actions.includes('cancel'))
       return { label: getCancelLabel(request), onPress: () => setOpenDecision('cancel') };
-    return nextButton;
+    // Without its icon, the button shares one line with the primary one on a narrow screen.
+    return nextButton && { ...nextButton, icon: undefined };
   }
   const secondaryButton = getSecondaryButton();
 

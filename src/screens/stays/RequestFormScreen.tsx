@@ -95,7 +95,7 @@ function RequestForm({ listing, params }: RequestFormProps) {
       />
       <Stepper
         label="Guests"
-        description={`This home sleeps ${listing.capacity}`}
+        description={`Room for ${listing.capacity}`}
         min={1}
         max={listing.capacity}
         {...guests}

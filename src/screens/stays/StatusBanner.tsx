@@ -2,7 +2,7 @@ import type { StayRequestSummary } from '@/api/generated';
 import { Notice } from '@/components/Notice';
 import { statusAppearances } from '@/components/stay-status';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
-import { formatDate } from '@/lib/format';
+import { formatDate, preventLineBreaks } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
 
 /** The timeline is absent while the screen shows a list's summary. */
@@ -18,8 +18,8 @@ function describeCancellation({ role, timeline }: BannerRequest, name: string) {
 
 function describeStatus(request: BannerRequest) {
   const name = getShortName(request.otherMember);
-  const checkIn = formatDate(request.checkIn, 'weekday');
-  const checkOut = formatDate(request.checkOut, 'weekday');
+  const checkIn = preventLineBreaks(formatDate(request.checkIn, 'weekday'));
+  const checkOut = preventLineBreaks(formatDate(request.checkOut, 'weekday'));
   const isGuest = request.role === 'guest';
 
   switch (request.status) {
