@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { usePagedQuery } from '@/api';
 import { listListingsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ListingCard, ListingCardSkeleton } from '@/components/ListingCard';
@@ -9,7 +11,10 @@ import { NoListings } from './NoListings';
 
 export function ExploreList({ onOpenFilter }: { onOpenFilter: (name: FilterName) => void }) {
   const filterQuery = buildFilterQuery(useExploreFilters());
-  const query = usePagedQuery(listListingsInfiniteOptions({ query: filterQuery }));
+  const query = usePagedQuery({
+    ...listListingsInfiniteOptions({ query: filterQuery }),
+    subscribed: useIsFocused(),
+  });
 
   return (
     <PagedList

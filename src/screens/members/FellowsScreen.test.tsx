@@ -27,6 +27,15 @@ test('shows the number of members and cities', async () => {
   expect(await screen.findByText('248 members in 61 cities')).toBeOnTheScreen();
 });
 
+test('counts a member who joined after the summary was loaded', async () => {
+  apiMock.onGet('/directory-summary').reply(200, { memberCount: 1, cityCount: 0, cohorts: [] });
+  apiMock.onGet('/members').reply(200, { items: [ines, jose] });
+
+  renderScreen(FellowsScreen);
+
+  expect(await screen.findByText('2 members')).toBeOnTheScreen();
+});
+
 test('searches as the viewer types', async () => {
   apiMock.onGet('/members?q=jose').reply(200, { items: [jose] });
   await renderDirectory();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -22,8 +23,9 @@ import { DirectoryRow } from './DirectoryRow';
 
 const SUMMARY_STALE_TIME_MS = 5 * 60 * 1000;
 
-function describeDirectory({ memberCount, cityCount }: DirectorySummary) {
-  const members = formatCount(memberCount, 'member');
+/** The summary is cached for longer than the rows, so `rowCount` can exceed its `memberCount`. */
+function describeDirectory({ memberCount, cityCount }: DirectorySummary, rowCount: number) {
+  const members = formatCount(Math.max(memberCount, rowCount), 'member');
   return cityCount > 0 ? `${members} in ${formatCount(cityCount, 'city', 'cities')}` : members;
 }
 
@@ -34,9 +36,15 @@ export function FellowsScreen() {
   const searchTerm = useDebouncedValue(searchText.trim());
   const hasFilter = Boolean(filter.hosting || filter.cohort);
 
-  const { data: summary } = useQuery({ ...getDirectorySummaryOptions(), staleTime: SUMMARY_STALE_TIME_MS });
+  const isFocused = useIsFocused();
+  const { data: summary } = useQuery({
+    ...getDirectorySummaryOptions(),
+    subscribed: isFocused,
+    staleTime: SUMMARY_STALE_TIME_MS,
+  });
   const members = usePagedQuery({
     ...listMembersInfiniteOptions({ query: { q: searchTerm || undefined, ...filter } }),
+    subscribed: isFocused,
     placeholderData: keepPreviousData,
     meta: { persist: !searchTerm },
   });
@@ -77,7 +85,7 @@ export function FellowsScreen() {
       header={
         <Header
           title="Fellows"
-          subtitle={summary ? describeDirectory(summary) : 'Your community'}
+          subtitle={summary ? describeDirectory(summary, members.items.length) : 'Your community'}
           trailing={<NotificationBell />}
         />
       }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -33,6 +34,7 @@ export function ListingMap({ camera, onCameraChange, onShowAll }: ListingMapProp
   const query = useQuery({
     ...listMapMarkersOptions({ query: { ...(visibleBounds ?? camera), ...filterQuery } }),
     enabled: visibleBounds !== undefined,
+    subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
     gcTime: MARKER_CACHE_TIME_MS,
     meta: { persist: false },
