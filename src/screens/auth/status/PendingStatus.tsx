@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { getViewer } from '@/api/generated';
+import { getViewerOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SubmitButton } from '@/components/form';
@@ -14,9 +15,13 @@ import { setViewer, useViewer } from '@/stores/session';
 
 import { StatusCard } from './StatusCard';
 
+const STATUS_POLL_INTERVAL_MS = 10_000;
+
 export function PendingStatus({ appliedAt }: { appliedAt: string }) {
   const { navigate } = useStackNavigation();
   const { id, name, organization, applicationReason } = useViewer();
+  // An applicant has no socket that could report the decision. Polling pauses in the background.
+  useQuery({ ...getViewerOptions(), refetchInterval: STATUS_POLL_INTERVAL_MS });
   const statusCheck = useMutation({
     mutationFn: () => getViewer(),
     onSuccess({ data: viewer }) {
