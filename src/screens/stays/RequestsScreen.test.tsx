@@ -16,9 +16,26 @@ function mockHostRequests(...items: StayRequestSummary[]) {
 test('counts the unanswered requests of the role that is not shown', async () => {
   mockHostRequests(unansweredRequest);
 
+  renderScreen(RequestsScreen, { params: { role: 'guest' } });
+
+  expect(await screen.findByRole('tab', { name: 'As host, 1 new', selected: false })).toBeOnTheScreen();
+});
+
+test('opens on the role in which a request is unanswered', async () => {
+  apiMock.onGet(/role=guest/).reply(200, { items: [buildStayRequest({ id: 'own-stay' })] });
+  apiMock.onGet(/role=host/).reply(200, { items: [unansweredRequest] });
+
   renderScreen(RequestsScreen);
 
-  expect(await screen.findByRole('tab', { name: 'As host, 1 new' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: /As host/, selected: true })).toBeOnTheScreen();
+});
+
+test('opens on the host role for a member who has only hosted', async () => {
+  mockHostRequests(buildStayRequest({ role: 'host', status: 'accepted' }));
+
+  renderScreen(RequestsScreen);
+
+  expect(await screen.findByRole('tab', { name: /As host/, selected: true })).toBeOnTheScreen();
 });
 
 test('marks a request whose dates are taken', async () => {

@@ -31,7 +31,11 @@ export function RequestsScreen({ route }: ScreenProps<'Requests'>) {
   const guestCount = queries.guest.items.filter(awaitsAnswer).length;
   const hostCount = queries.host.items.filter(awaitsAnswer).length;
   // A deep link may name an unknown role.
-  const [role, setRole] = useState(zStayRole.catch('guest').parse(route.params?.role));
+  const [selectedRole, setRole] = useState(zStayRole.safeParse(route.params?.role).data);
+  const isOnlyHost = queries.guest.isSuccess && !queries.guest.items.length && queries.host.items.length > 0;
+  const role = selectedRole ?? (hostCount > guestCount || isOnlyHost ? 'host' : 'guest');
+  // Once both lists have loaded, only the viewer changes the role.
+  if (!selectedRole && !queries.guest.isFetching && !queries.host.isFetching) setRole(role);
   const query = queries[role];
 
   function renderRequest({ item, index }: { item: StayRequestSummary; index: number }) {
