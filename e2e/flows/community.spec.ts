@@ -52,3 +52,14 @@ test('a member edits their reply', async ({ openApp }) => {
   await expect(page.getByText('Edited')).toBeVisible();
   await expect(page.getByText('See you on Tuesday.')).toBeVisible();
 });
+
+test('a reply appears while the author has the post open', async ({ openApp }) => {
+  const [author, fellow] = await Promise.all([createMember('Mateo Rojas'), createMember('Priya Shah')]);
+  const post = await publishPost(author);
+  const page = await openApp(author, `/posts/${post.id}`);
+  await page.getByText('No replies yet').waitFor();
+
+  await replyToPost(fellow, post.id, 'Thank you for the notes.');
+
+  await expect(page.getByText('Thank you for the notes.')).toBeVisible();
+});

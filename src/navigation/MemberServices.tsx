@@ -1,4 +1,4 @@
-import { useRequestUpdates, useSocket } from '@/realtime';
+import { usePostUpdates, useRequestUpdates, useSocket } from '@/realtime';
 import { useChatSync } from '@/screens/chat/use-chat-sync';
 import { useBadgeSync } from '@/screens/notifications/use-badge-sync';
 import { useMarkOpenSubjectRead } from '@/screens/notifications/use-mark-read';
@@ -13,6 +13,7 @@ export function MemberServices() {
   useSocket();
   useChatSync();
   useRequestUpdates();
+  usePostUpdates();
   useExactLocationSync();
   usePush();
   useBadgeSync();
