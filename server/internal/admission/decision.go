@@ -104,7 +104,7 @@ func applyDecision(ctx context.Context, tx *store.Tx, change decision, applicant
 	if err := tx.EnqueueJobs(ctx, emailJobs); err != nil {
 		return err
 	}
-	return notification.PublishAdminBadgeChange(ctx, tx)
+	return notification.MarkApplicationsRead(ctx, tx, applicantIDs...)
 }
 
 // completeAdmission claims the roster entries of newly approved members and deletes their address flags.

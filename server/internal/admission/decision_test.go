@@ -25,6 +25,19 @@ func TestApprovedApplicantGetsEmail(t *testing.T) {
 	assert.Equal(t, "Welcome to Porchlight", messages[0].Subject)
 }
 
+func TestDecisionMarksOnlyItsApplicationReadForEveryAdmin(t *testing.T) {
+	t.Parallel()
+	app, admin := startWithAdmin(t)
+	otherAdmin := app.CreateAdmin("Daniel Kim")
+	applicant := app.CreateApplicant(applicantEmail)
+	app.CreateApplicant("undecided@example.org")
+
+	admin.SubmitDecision(applicant, "approve").RequireSuccess()
+
+	assert.Equal(t, 1, admin.GetBadgeCounts().UnreadNotifications)
+	assert.Equal(t, 1, otherAdmin.GetBadgeCounts().UnreadNotifications)
+}
+
 func TestConcurrentDecisionsGiveOneResultAndOneConflict(t *testing.T) {
 	t.Parallel()
 	app := servertest.Start(t)

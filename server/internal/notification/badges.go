@@ -3,6 +3,8 @@ package notification
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"porchlight/internal/access"
 	"porchlight/internal/api"
 	"porchlight/internal/db"
@@ -30,6 +32,21 @@ func (h *Handler) GetBadgeCounts(ctx context.Context, _ api.GetBadgeCountsReques
 // PublishAdminBadgeChange tells every admin's devices that the applicant or report queue changed.
 func PublishAdminBadgeChange(ctx context.Context, tx *store.Tx) error {
 	adminIDs, err := tx.ListAdminIDs(ctx)
+	if err != nil {
+		return err
+	}
+	return realtime.PublishBadgeChange(ctx, tx, adminIDs...)
+}
+
+// MarkApplicationsRead removes decided applications from every admin's badges.
+func MarkApplicationsRead(ctx context.Context, tx *store.Tx, applicantIDs ...uuid.UUID) error {
+	adminIDs, err := tx.ListAdminIDs(ctx)
+	if err != nil {
+		return err
+	}
+	err = tx.MarkApplicationNotificationsRead(ctx, db.MarkApplicationNotificationsReadParams{
+		AdminIds: adminIDs, ApplicantIds: applicantIDs, Now: tx.Now,
+	})
 	if err != nil {
 		return err
 	}

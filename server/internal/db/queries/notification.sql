@@ -30,6 +30,11 @@ UPDATE notifications SET read_at = @now::timestamptz, awaits_email = false
 WHERE member_id = @member_id AND read_at IS NULL
   AND (sqlc.narg(subject_id)::uuid IS NULL OR sqlc.narg(subject_id)::uuid IN (id, request_id, post_id));
 
+-- name: MarkApplicationNotificationsRead :exec
+UPDATE notifications SET read_at = @now::timestamptz, awaits_email = false
+WHERE member_id = ANY(@admin_ids::uuid[]) AND read_at IS NULL
+  AND type = 'application_submitted' AND actor_id = ANY(@applicant_ids::uuid[]);
+
 -- name: CountUnreadNotifications :one
 SELECT count(*)::integer FROM visible_notifications(@viewer_id) WHERE read_at IS NULL;
 
