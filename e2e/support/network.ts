@@ -12,6 +12,13 @@ export function routeContentRequests(page, handler) {
   return page.route((url) => url.origin === getApiUrl() && !sessionPathPattern.test(url.pathname), handler);
 }
 
+/** Leaves content requests pending. Returns a function that releases those that were sent before its call. */
+export async function holdContentRequests(page) {
+  const heldRoutes = [];
+  await routeContentRequests(page, (route) => heldRoutes.push(route));
+  return () => Promise.all(heldRoutes.splice(0).map((route) => route.continue()));
+}
+
 export function respondWithError(status, code) {
   return (route) =>
     route.fulfill({ status, json: { code, message: code }, headers: { 'Access-Control-Allow-Origin': '*' } });
