@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { StayEvent, StayEventType } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
@@ -61,7 +63,9 @@ function buildUpcomingSteps(request: CachedStayRequest): TimelineStep[] {
 
   if (expiresAt) {
     const title = role === 'host' ? 'You answer' : `${getShortName(request.otherMember)} answers`;
-    return [buildUpcomingStep('time-outline', title, `By ${formatDateTime(expiresAt)}`), checkInStep];
+    // `expiresAt` is exclusive: the end of the check-in day would read as the day after it.
+    const deadline = dayjs(expiresAt).subtract(1, 'second').toISOString();
+    return [buildUpcomingStep('time-outline', title, `By ${formatDateTime(deadline)}`), checkInStep];
   }
   if (status !== 'accepted') return [];
   return [
