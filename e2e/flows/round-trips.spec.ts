@@ -48,6 +48,21 @@ async function openWithOneRoundTrip(openApp, path: string) {
   return page;
 }
 
+/** Opens a list, and returns the URLs of the photos that it requests without scrolling. */
+async function collectPhotoUrls(openApp, listPath: string, rowText: string) {
+  const urls: string[] = [];
+  let waitUntilIdle;
+  const page: Page = await openApp(records.guest, listPath, {
+    async beforeLoad(newPage: Page) {
+      waitUntilIdle = trackRequests(newPage);
+      newPage.on('request', (request) => urls.push(request.url()));
+    },
+  });
+  await getVisibleText(page, rowText).waitFor();
+  await waitUntilIdle();
+  return urls.filter((url) => url.includes('/media/'));
+}
+
 /** `rowText` is in both the list's row and the detail screen; `detailText` only in the detail's response. */
 const subjects = [
   {
@@ -124,22 +139,19 @@ for (const { name, listPath, getDetailPath, rowText, detailText } of subjects) {
   });
 
   test(`${listPath} requests small or medium photos only`, async ({ openApp }) => {
-    const photoUrls: string[] = [];
-    let waitUntilIdle;
-    const page = await openApp(records.guest, listPath, {
-      async beforeLoad(newPage) {
-        waitUntilIdle = trackRequests(newPage);
-        newPage.on(
-          'request',
-          (request) => request.url().includes('/media/') && photoUrls.push(request.url()),
-        );
-      },
-    });
-
-    await getVisibleText(page, rowText).waitFor();
-    await waitUntilIdle();
+    const photoUrls = await collectPhotoUrls(openApp, listPath, rowText);
 
     expect(photoUrls).not.toEqual([]);
     expect(photoUrls.filter((url) => !/\?size=(small|medium)$/.test(url))).toEqual([]);
   });
 }
+
+test('Explore’s first screenful requests three listing photos', async ({ openApp }) => {
+  for (let number = 1; number <= 5; number += 1) {
+    await publishListing(records.host, { title: `Lake cabin ${number}` });
+  }
+
+  const photoUrls = await collectPhotoUrls(openApp, '/explore', 'Lake cabin 5');
+
+  expect(photoUrls.filter((url) => url.endsWith('size=medium'))).toHaveLength(3);
+});

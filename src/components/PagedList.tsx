@@ -14,7 +14,7 @@ import { QueryFallback, type QueryFallbackOptions, type QueryStatus } from './Qu
 type NextPageStatus = { isFetchingNextPage: boolean; isFetchNextPageError: boolean; loadMore: () => void };
 
 type PagedListProps<Item> = QueryFallbackOptions &
-  Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'> & {
+  Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'drawDistance'> & {
     /** The result of `usePagedQuery`. */
     query: QueryStatus & NextPageStatus & { data: unknown; items: Item[] };
     /** Shown when the list has loaded and has no rows. */

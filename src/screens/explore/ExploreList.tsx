@@ -9,6 +9,9 @@ import { buildFilterQuery, useExploreFilters } from '@/stores/explore';
 import type { FilterName } from './filters/FilterBar';
 import { NoListings } from './NoListings';
 
+/** Every mounted card downloads its photo. At this distance the first screenful mounts three. */
+const DRAW_DISTANCE = 150;
+
 export function ExploreList({ onOpenFilter }: { onOpenFilter: (name: FilterName) => void }) {
   const filterQuery = buildFilterQuery(useExploreFilters());
   const query = usePagedQuery({
@@ -21,6 +24,7 @@ export function ExploreList({ onOpenFilter }: { onOpenFilter: (name: FilterName)
       // A new search starts at the top.
       key={JSON.stringify(filterQuery)}
       query={query}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => <ListingCard listing={item} />}
       skeleton={
         <>
