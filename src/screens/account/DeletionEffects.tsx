@@ -4,7 +4,7 @@ import { MenuGroup } from '@/components/MenuGroup';
 import { MenuRow } from '@/components/MenuRow';
 import { Notice } from '@/components/Notice';
 import { StayRequestCard } from '@/components/StayRequestCard';
-import { formatCount, joinDetails } from '@/lib/format';
+import { formatCount, joinDetails, preventLineBreaks } from '@/lib/format';
 import { useViewer } from '@/stores/session';
 
 import { hasBeenAdmitted } from './has-been-admitted';
@@ -14,7 +14,9 @@ type PreviewProps = { preview: DeletionPreview };
 /** "2 listings · 1 post", without the nouns whose count is zero. */
 function formatCounts(countsByNoun: Record<string, number>) {
   return joinDetails(
-    ...Object.entries(countsByNoun).map(([noun, count]) => count > 0 && formatCount(count, noun)),
+    ...Object.entries(countsByNoun).map(
+      ([noun, count]) => count > 0 && preventLineBreaks(formatCount(count, noun)),
+    ),
   );
 }
 

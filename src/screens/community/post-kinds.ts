@@ -30,7 +30,7 @@ export const postKinds: Record<PostKind, KindPresentation> = {
     pluralLabel: 'Questions',
     icon: 'help-circle',
     tone: 'lilac',
-    purpose: 'Someone here has probably done it before.',
+    purpose: 'Ask for advice. Someone here probably knows.',
     createLabel: 'Ask a question',
     titleExample: 'Who knows a good translator?',
     bodyPrompt: 'Add anything that helps people answer.',

@@ -20,7 +20,7 @@ export function RosterEntryRow({ entry, trailing }: RosterEntryRowProps) {
     <MemberRow member={{ id: email, name: name || email }} trailing={trailing}>
       {name ? <EmailText email={email} /> : null}
       {organization ? (
-        <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
           {organization}
         </AppText>
       ) : null}
