@@ -14,6 +14,7 @@ import { Header } from '@/components/Header';
 import { NotificationBell } from '@/components/NotificationBell';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatCount } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
@@ -65,7 +66,7 @@ export function FellowsScreen() {
         <EmptyState
           icon="search-outline"
           title={`No fellows match “${searchTerm}”`}
-          message="Check the spelling, or try the first letters of a name, organization or city."
+          message="Try the first letters of a name, organization or city."
           action={{ label: 'Show everyone', onPress: () => setSearchText('') }}
         />
       );
@@ -92,6 +93,7 @@ export function FellowsScreen() {
     >
       <PagedList
         query={members}
+        skeleton={<SkeletonRows lineCount={3} />}
         header={
           <>
             <SearchField label="Name, organization or city" value={searchText} onChange={setSearchText} />
