@@ -5,7 +5,6 @@ import type { ListingInput } from '@/api/generated';
 
 import { findPlace, publishListing } from '../../dev/fixtures/listings';
 import { createMember } from '../../dev/fixtures/members';
-import { getRelativeDate } from '../../dev/fixtures/server';
 import { expect, test } from '../support/test';
 
 async function publishInTown(town: string, listings: Partial<ListingInput>[]) {
