@@ -39,6 +39,14 @@ test('data is restored after 29 days', async () => {
   expect(queryClient.getQueryData(['feed'])).toBe('posts');
 });
 
+test('data is stale after an immediate restart', async () => {
+  queryClient.setQueryData(['feed'], 'posts');
+
+  await restartApp();
+
+  expect(queryClient.getQueryState(['feed']).isInvalidated).toBe(true);
+});
+
 test('data is discarded after 30 days', async () => {
   queryClient.setQueryData(['feed'], 'posts');
 

@@ -18,9 +18,10 @@ const persister = createAsyncStoragePersister({
 // A new app version starts with an empty cache, because response shapes may have changed.
 const options = { queryClient, persister, buster: Constants.expoConfig?.version };
 
-/** Rejects after deleting a stored cache that cannot be read. */
-export function restoreCache(): Promise<void> {
-  return persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
+/** Restored data is stale however recent it is. Rejects after deleting a stored cache that cannot be read. */
+export async function restoreCache(): Promise<void> {
+  await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
+  await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
 /** Clearing the cache reports each removal, so without the session check it would store the remainder. */
