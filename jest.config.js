@@ -4,7 +4,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const untranspiledPackages = ['@?react-native', '@?expo', '@react-navigation', '@shopify', '@notifee'];
 
 module.exports = {
-  testTimeout: 30_000,
+  // On a cold cache, the first test of a run also transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -9,7 +9,7 @@ async function publishAttendedEvent() {
   const [author, attendee] = await Promise.all([createMember('Mateo Rojas'), createMember('Priya Shah')]);
   const event = await publishEvent(
     author,
-    { city: 'Ljubljana', day: 20, startTime: '19:00' },
+    { city: 'Tallinn', day: 20, startTime: '19:00' },
     { title: 'Riverside dinner' },
   );
   await attendEvent(attendee, event.id);
@@ -67,11 +67,11 @@ test('an event is added to the calendar at its start time', async ({ openApp }) 
 
 test('an event leads to the stays near it', async ({ openApp }) => {
   const { author, attendee, path } = await publishAttendedEvent();
-  const { id: placeId, lat, lng } = await findPlace(author, 'Ljubljana');
+  const { id: placeId, lat, lng } = await findPlace(author, 'Tallinn');
   await publishListing(author, { title: 'Attic below the castle', placeId, lat, lng });
   const page = await openApp(attendee, path);
 
-  await page.getByRole('button', { name: 'Find a stay in Ljubljana' }).tap();
+  await page.getByRole('button', { name: 'Find a stay in Tallinn' }).tap();
 
   await expect(page.getByRole('button', { name: /Sleeps/ })).toHaveText([/Attic below the castle/]);
 });

@@ -9,8 +9,8 @@ import (
 
 	"porchlight/internal/chat"
 	"porchlight/internal/config"
-	"porchlight/internal/jobs"
 	"porchlight/internal/gazetteer"
+	"porchlight/internal/jobs"
 	"porchlight/internal/mail"
 	"porchlight/internal/notification"
 	"porchlight/internal/ratelimit"
