@@ -9,6 +9,7 @@ import (
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
+	"porchlight/internal/calendar"
 	"porchlight/internal/db"
 )
 
@@ -71,13 +72,19 @@ func selectTitle(viewerID uuid.UUID, row db.ListNotificationsRow) string {
 
 func buildBody(row db.ListNotificationsRow) string {
 	switch {
+	case row.Type == db.NotificationTypeDatesProposed && row.ProposedCheckIn != nil:
+		return formatStay(*row.City, *row.ProposedCheckIn, *row.ProposedCheckOut)
 	case row.RequestID != nil:
-		return fmt.Sprintf("%s, %s to %s", *row.City, row.CheckIn.Format("2 Jan"), row.CheckOut.Format("2 Jan"))
+		return formatStay(*row.City, *row.CheckIn, *row.CheckOut)
 	case row.PostID != nil:
 		return row.PostTitle
 	default:
 		return "See the application in Admin"
 	}
+}
+
+func formatStay(city string, checkIn, checkOut calendar.Date) string {
+	return fmt.Sprintf("%s, %s to %s", city, checkIn.Format("2 Jan"), checkOut.Format("2 Jan"))
 }
 
 func buildPath(viewerID uuid.UUID, row db.ListNotificationsRow) string {

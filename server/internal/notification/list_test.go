@@ -34,6 +34,17 @@ func TestNotificationNamesTheOtherMemberAndLinksToItsSubject(t *testing.T) {
 	assert.Equal(t, "/requests/"+request.ID.String(), notifications[0].Path)
 }
 
+func TestProposalNotificationShowsTheProposedDates(t *testing.T) {
+	t.Parallel()
+	_, host, guest := startWithHostAndGuest(t)
+	request := requestStay(guest, host)
+
+	dates := api.StayDates{CheckIn: "2027-04-20", CheckOut: "2027-04-22"}
+	host.Post("/requests/"+request.ID.String()+"/proposal", dates).RequireSuccess()
+
+	assert.Equal(t, "Lisbon, 20 Apr to 22 Apr", guest.ListNotifications()[0].Body)
+}
+
 func TestBadgesWorkWithEveryCategoryOff(t *testing.T) {
 	t.Parallel()
 	_, host, guest := startWithHostAndGuest(t)

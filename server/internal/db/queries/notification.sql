@@ -15,6 +15,7 @@ SELECT visible.id, visible.type, visible.actor_id, visible.request_id, visible.p
     visible.created_at, visible.read_at, sqlc.embed(member_summaries),
     (member_summaries.id IN (SELECT * FROM blocked_member_ids(@viewer_id)))::boolean AS has_block,
     request.host_id, request.city, request.check_in, request.check_out,
+    request.proposed_check_in, request.proposed_check_out,
     coalesce((SELECT title FROM posts WHERE posts.id = visible.post_id), '')::text AS post_title
 FROM visible_notifications(@viewer_id) AS visible
 LEFT JOIN stay_requests AS request ON request.id = visible.request_id
