@@ -47,7 +47,7 @@ defineScreens('stays', [
         .fill('Hi Tom! My meetings have moved, so I hope these dates suit you better.'),
   },
   { name: 'form-invalid', member, path: buildFormPath(), prepare: pressButton('Send request') },
-  { name: 'list-guest', member, path: '/requests', states: ['loading', 'error', 'offline'] },
+  { name: 'list-guest', member, path: '/requests?role=guest', states: ['loading', 'error', 'offline'] },
   { name: 'list-guest-empty', member: 'noah', path: '/requests' },
   { name: 'list-host', member, path: '/requests?role=host' },
   { name: 'list-host-empty', member: 'noah', path: '/requests?role=host' },

@@ -37,7 +37,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     <Header
       back
       title="Notifications"
-      subtitle={hasUnread ? `${unreadNotifications} new` : 'Nothing new'}
+      subtitle={hasUnread ? `${unreadNotifications} new` : notifications.data && 'Nothing new'}
       trailing={
         hasUnread && <IconButton icon="checkmark-done" label="Mark all as read" onPress={markAllRead} />
       }
