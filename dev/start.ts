@@ -1,5 +1,5 @@
 // `npm run dev`: starts the Go dev entry, seeds an empty database and starts Expo.
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn, type SpawnOptions, spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import waitOn from 'wait-on';
 
@@ -11,14 +11,15 @@ const { values: flags } = parseArgs({
 });
 
 /** Starts a process whose lifetime is tied to this one: when either exits, so does the other. */
-function startProcess(command: string, args: string[], cwd?: string) {
+function startProcess(command: string, args: string[], options?: SpawnOptions) {
   const child = spawn(command, args, {
-    cwd,
     stdio: 'inherit',
     env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
+    ...options,
   });
   child.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('exit', () => child.kill());
+  return child;
 }
 
 function buildServer() {
@@ -34,9 +35,14 @@ async function startDevelopment() {
   process.on('SIGTERM', () => process.exit(0));
 
   buildServer();
-  startProcess('.data/dev', [`-reset=${flags.reset}`], 'server');
+  const { stdout: emailLog } = startProcess('.data/dev', [`-reset=${flags.reset}`], {
+    cwd: 'server',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  emailLog?.resume(); // Discards the emails that the seed causes.
   await waitOn({ resources: [`http-get://127.0.0.1:${apiPort}/readyz`], proxy: false });
   if (!flags.empty) await seedCommunity();
+  emailLog?.pipe(process.stdout);
 
   console.log(
     `\nOpen http://localhost:${appPort} at phone width, and choose a member under "Test logins".\n`,
