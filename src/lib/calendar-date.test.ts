@@ -1,4 +1,4 @@
-import { addDays, countNights, getToday } from './calendar-date';
+import { addDays, countNights, getMonthWeeks, getToday } from './calendar-date';
 
 test('a stay across a daylight saving change has whole nights', () => {
   expect(countNights('2027-03-27', '2027-03-29')).toBe(2);
@@ -21,5 +21,30 @@ describe('getToday', () => {
 
   test('a time zone that the system lacks gives the date of the device', () => {
     expect(getToday('Europe/Unknown')).toBe(getToday());
+  });
+});
+
+describe('getMonthWeeks', () => {
+  test.each([
+    [0, 6],
+    [1, 5],
+    [6, 0],
+  ])(
+    'with first weekday %i, a month that starts on a Saturday starts at index %i',
+    (firstWeekday, expected) => {
+      expect(getMonthWeeks('2027-05-01', firstWeekday)[0]?.indexOf('2027-05-01')).toBe(expected);
+    },
+  );
+
+  test('the last week is padded to seven days', () => {
+    expect(getMonthWeeks('2027-05-01', 1).at(-1)).toEqual(['2027-05-31', ...Array(6).fill(undefined)]);
+  });
+
+  test('a February that fills four weeks has no fifth', () => {
+    expect(getMonthWeeks('2027-02-01', 1)).toHaveLength(4);
+  });
+
+  test('a leap February has 29 days', () => {
+    expect(getMonthWeeks('2028-02-01', 1).flat().filter(Boolean)).toHaveLength(29);
   });
 });

@@ -7,6 +7,7 @@ import { formatWithOptions } from './format/locale';
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DAYS_PER_WEEK = 7;
 
 export function addDays(date: string, dayCount: number) {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
@@ -18,6 +19,25 @@ export function addMonths(date: string, monthCount: number) {
 
 export function getMonthStart(date: string) {
   return dayjs.utc(date).startOf('month').format(DATE_FORMAT);
+}
+
+export function getDayOfMonth(date: string) {
+  return dayjs.utc(date).date();
+}
+
+/** Returns the month of `date` in rows that start on `firstWeekday` (0 is Sunday), padded with undefined. */
+export function getMonthWeeks(date: string, firstWeekday: number) {
+  const monthStart = dayjs.utc(date).startOf('month');
+  const dayCount = monthStart.daysInMonth();
+  const paddingCount = (monthStart.day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((paddingCount + dayCount) / DAYS_PER_WEEK);
+
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+      const offset = weekIndex * DAYS_PER_WEEK + dayIndex - paddingCount;
+      return offset >= 0 && offset < dayCount ? monthStart.add(offset, 'day').format(DATE_FORMAT) : undefined;
+    }),
+  );
 }
 
 export function countNights(checkIn: string, checkOut: string) {

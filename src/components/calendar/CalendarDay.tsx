@@ -1,15 +1,19 @@
-import { use } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
+import { getDayOfMonth } from '@/lib/calendar-date';
 import { formatDate } from '@/lib/format';
-import { canEndRange, getDayAvailability, getRangePosition } from '@/lib/range-selection';
+import {
+  canEndRange,
+  type DateSelection,
+  getDayAvailability,
+  getRangePosition,
+  type SelectionRules,
+} from '@/lib/range-selection';
 import { createStyles } from '@/theme';
 
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
-import { CalendarContext } from './calendar-context';
-import { findMark, getMarkColors } from './marks';
+import { findMark, getMarkColors, type MarkedRange } from './marks';
 
 const appearanceByStatus = {
   available: { color: 'text', description: undefined },
@@ -20,12 +24,17 @@ const appearanceByStatus = {
   booked: { color: 'text', description: 'booked' },
 } as const;
 
-export function CalendarDay({ date: dateData }: { date?: DateData }) {
-  const { selection, rules, markedRanges = [], onDayPress } = use(CalendarContext);
-  const styles = useStyles();
-  if (!dateData) return null;
+type CalendarDayProps = {
+  date: string;
+  selection: DateSelection;
+  rules: SelectionRules;
+  markedRanges?: readonly MarkedRange[];
+  /** Absent from a read-only calendar. */
+  onPress?: (date: string) => void;
+};
 
-  const date = dateData.dateString;
+export function CalendarDay({ date, selection, rules, markedRanges = [], onPress }: CalendarDayProps) {
+  const styles = useStyles();
   const availability = getDayAvailability(date, rules);
   const isUnavailable = availability === 'unavailable';
   const mark = isUnavailable ? undefined : findMark(markedRanges, date);
@@ -41,7 +50,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
   };
   const dayNumber = position ? (
     <AppText variant="label" maxScale={1.4} color={position === 'middle' ? 'text' : 'primaryText'}>
-      {dateData.day}
+      {getDayOfMonth(date)}
     </AppText>
   ) : (
     <AppText
@@ -53,12 +62,12 @@ export function CalendarDay({ date: dateData }: { date?: DateData }) {
         (isUnavailable || mark === 'blocked') && styles.struckThrough,
       ]}
     >
-      {dateData.day}
+      {getDayOfMonth(date)}
     </AppText>
   );
 
-  return onDayPress ? (
-    <AppPressable disabled={isUnavailable} onPress={() => onDayPress(date)} {...cellProps}>
+  return onPress ? (
+    <AppPressable disabled={isUnavailable} onPress={() => onPress(date)} {...cellProps}>
       {dayNumber}
     </AppPressable>
   ) : (
@@ -76,7 +85,6 @@ const useStyles = createStyles((theme) => {
   return {
     // The strike-through marks an unavailable day, so the disabled opacity is overridden.
     cell: {
-      alignSelf: 'stretch',
       height: sizes.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',

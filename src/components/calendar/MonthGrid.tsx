@@ -1,29 +1,25 @@
-import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { getMonthWeeks } from '@/lib/calendar-date';
 import { getFirstWeekday } from '@/lib/format';
 
-import { CalendarDay } from './CalendarDay';
+type MonthGridProps = { month: string; renderDay: (date: string) => ReactNode };
 
-// The library reads its theme once, so nothing here may depend on the palette.
-const gridTheme = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
-function EmptyHeader() {
-  return null;
-}
-
-export function MonthGrid({ month }: { month: string }) {
+export function MonthGrid({ month, renderDay }: MonthGridProps) {
   return (
-    <Calendar
-      initialDate={month}
-      firstDay={getFirstWeekday()}
-      hideExtraDays
-      customHeader={EmptyHeader}
-      dayComponent={CalendarDay}
-      theme={gridTheme}
-      style={styles.grid}
-    />
+    <View>
+      {getMonthWeeks(month, getFirstWeekday()).map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {week.map((date, dayIndex) => (
+            <View key={date ?? dayIndex} style={styles.day}>
+              {date && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ grid: { paddingLeft: 0, paddingRight: 0 } });
+const styles = StyleSheet.create({ week: { flexDirection: 'row' }, day: { flex: 1 } });

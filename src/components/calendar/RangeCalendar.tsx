@@ -12,7 +12,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { FieldError } from '../form/Field';
 import { Column } from '../Layout';
-import { CalendarContext } from './calendar-context';
+import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarLegend } from './CalendarLegend';
 import type { MarkedRange } from './marks';
@@ -82,9 +82,18 @@ export function RangeCalendar({
           maxDate={rules.maxDate}
           onMonthChange={setChosenMonth}
         />
-        <CalendarContext value={{ selection, rules, markedRanges, onDayPress: onChange && handleDayPress }}>
-          <MonthGrid month={month} />
-        </CalendarContext>
+        <MonthGrid
+          month={month}
+          renderDay={(date) => (
+            <CalendarDay
+              date={date}
+              selection={selection}
+              rules={rules}
+              markedRanges={markedRanges}
+              onPress={onChange && handleDayPress}
+            />
+          )}
+        />
         {markedRanges && <CalendarLegend />}
         {hint && (
           <AppText variant="secondary" color="textMuted" align="center">
