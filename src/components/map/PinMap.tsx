@@ -1,26 +1,13 @@
 import { useState } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { getBoundsAround, wrapLongitude, type Point } from '@/lib/geo';
 import { playSelectionHaptic } from '@/lib/haptics';
-import { createStyles, fixedColors } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { AppMap } from './AppMap';
+import { HomePin } from './HomePin';
 
 const VISIBLE_RADIUS_KM = 1.5;
-
-const pin = (
-  <Svg width={44} height={52} viewBox="0 0 44 52">
-    <Path
-      d="M22 51C13 39 4 31 4 20a18 18 0 0 1 36 0c0 11-9 19-18 31Z"
-      fill={fixedColors.navy}
-      stroke={fixedColors.white}
-      strokeWidth={2}
-      strokeLinejoin="round"
-    />
-    <Circle cx={22} cy={20} r={7} fill={fixedColors.amber} />
-  </Svg>
-);
 
 type PinMapProps = { point: Point; onChange: (point: Point) => void };
 
@@ -48,7 +35,7 @@ export function PinMap({ point, onChange }: PinMapProps) {
       label="Map. Tap where your home is to move the pin."
       camera={camera}
       markers={[
-        { key: 'pin', point, label: 'Your home', content: pin, anchor: 'bottom', onDragEnd: movePin },
+        { key: 'pin', point, label: 'Your home', content: <HomePin />, anchor: 'bottom', onDragEnd: movePin },
       ]}
       onPress={movePin}
       style={styles.map}
