@@ -1,5 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldError,
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import * as z from 'zod';
 
 import { describeIssue } from './validation-messages';
@@ -30,6 +36,13 @@ function normalizeValues<Values extends FieldValues>(schema: z.ZodType, values: 
   return Object.fromEntries(entries) as Values;
 }
 
+/** Gives each top-level field the first issue in its value. */
+function buildFieldErrors<Values extends FieldValues>({ issues }: z.ZodError) {
+  const errors: Record<string, FieldError> = {};
+  for (const { path, code, message } of issues) errors[String(path[0] ?? '')] ??= { type: code, message };
+  return errors as FieldErrors<Values>;
+}
+
 /**
  * A react-hook-form form validated by a generated schema. zod measures strings in Unicode code points,
  * like the server. `messages` replaces the wording of every error of a field.
@@ -39,12 +52,17 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   defaultValues: NoInfer<DefaultValues<Input>>,
   messages: NoInfer<Partial<Record<keyof Input & string, string>>> = {},
 ): ZodForm<Input, Output> {
-  const resolveValues = zodResolver(schema, {
-    error: (issue) => messages[String(issue.path?.[0])] ?? describeIssue(issue),
-  });
   const form = useForm<Input, unknown, Output>({
     defaultValues,
-    resolver: (values, context, options) => resolveValues(normalizeValues(schema, values), context, options),
+    // Under Metro, @hookform/resolvers would add a second, CommonJS copy of react-hook-form to the bundle.
+    resolver(values) {
+      const result = schema.safeParse(normalizeValues(schema, values), {
+        error: (issue) => messages[String(issue.path?.[0])] ?? describeIssue(issue),
+      });
+      return result.success
+        ? { values: result.data, errors: {} }
+        : { values: {}, errors: buildFieldErrors<Input>(result.error) };
+    },
   });
   // Extended in place, because callers rely on the stable identity of the form object.
   return Object.assign(form, { schema, messages });
