@@ -9,24 +9,36 @@ const PLATFORMS = ['ios', 'android'] as const;
 
 type ExportMetadata = { fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }> };
 
-function readOutputJson<Content>(fileName: string): Content {
-  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
+function readJson<Content>(filePath: string): Content {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-function checkBundle(fileName: string) {
-  const { size } = statSync(path.join(OUTPUT_DIRECTORY, fileName));
-  const { sources } = readOutputJson<{ sources: string[] }>(`${fileName}.map`);
+/** Returns the path of each platform's bundle. */
+function exportBundles(directoryName: string, ...flags: string[]) {
+  const directory = path.join(OUTPUT_DIRECTORY, directoryName);
+  execFileSync('npx', ['expo', 'export', '--output-dir', directory, ...flags], {
+    stdio: 'inherit',
+    env: { EXPO_PUBLIC_API_URL: 'https://porchlight.example.org', ...process.env },
+  });
+  const { fileMetadata } = readJson<ExportMetadata>(path.join(directory, 'metadata.json'));
+  return PLATFORMS.map((platform) => path.join(directory, fileMetadata[platform].bundle));
+}
+
+function checkSize(bundlePath: string) {
+  const { size } = statSync(bundlePath);
+  console.log(`${bundlePath}: ${size} bytes`);
+  if (size > MAX_BUNDLE_BYTES) throw new Error(`${bundlePath} exceeds ${MAX_BUNDLE_BYTES} bytes`);
+}
+
+function checkSources(bundlePath: string) {
+  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   const devSources = sources.filter((source) => /^\/(dev|e2e|src\/testing)\//.test(source));
-  console.log(`${fileName}: ${size} bytes from ${sources.length} modules`);
+  console.log(`${bundlePath}: ${sources.length} modules`);
 
-  if (!sources.includes('/src/App.tsx')) throw new Error(`${fileName}.map does not list /src/App.tsx`);
-  if (devSources.length > 0) throw new Error(`${fileName} contains ${devSources.join(', ')}`);
-  if (size > MAX_BUNDLE_BYTES) throw new Error(`${fileName} exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  if (!sources.includes('/src/App.tsx')) throw new Error(`${bundlePath}.map does not list /src/App.tsx`);
+  if (devSources.length > 0) throw new Error(`${bundlePath} contains ${devSources.join(', ')}`);
 }
 
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-  stdio: 'inherit',
-  env: { EXPO_PUBLIC_API_URL: 'https://porchlight.example.org', ...process.env },
-});
-const { fileMetadata } = readOutputJson<ExportMetadata>('metadata.json');
-PLATFORMS.forEach((platform) => checkBundle(fileMetadata[platform].bundle));
+// A source map moves the debug information out of a bundle, so the size is that of an export without one.
+exportBundles('hermes').forEach(checkSize);
+exportBundles('sources', '--source-maps', '--no-bytecode').forEach(checkSources);
