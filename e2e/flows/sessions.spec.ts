@@ -1,7 +1,7 @@
 import { publishListing } from '../../dev/fixtures/listings';
 import { getApiUrl } from '../../dev/fixtures/api';
 import { createMember, generateEmail, signIn } from '../../dev/fixtures/members';
-import { enterEmailedCode, signOut } from '../support/sign-in';
+import { enterEmailedCode, signInWithEmail, signOut } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
 function readDeviceStorage(page) {
@@ -58,6 +58,17 @@ test('a member changes their email with a code sent to the new address', async (
   await enterEmailedCode(page, newEmail);
 
   await expect(page.getByRole('button', { name: `Change email, ${newEmail}` })).toBeVisible();
+});
+
+test('a link that was opened while signed out opens after sign-in', async ({ openApp }) => {
+  const member = await createMember('Lena Later');
+  const listing = await publishListing(await createMember('Hugo Host'), { title: 'Linked loft' });
+  const page = await openApp(null, `/listings/${listing.id}`);
+
+  await signInWithEmail(page, member.email);
+
+  await expect(page).toHaveURL(`/listings/${listing.id}`);
+  await expect(page.getByRole('heading', { name: 'Linked loft' })).toBeVisible();
 });
 
 test('Back from a deep link leads to the tabs', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Viewer } from '@/api/generated';
 import { accountScreens } from '@/screens/account/routes';
@@ -22,6 +22,7 @@ import { travelScreens } from '@/screens/travel/routes';
 import { ViewerContext } from '@/stores/session/viewer';
 import { useNavigationTheme } from '@/theme';
 
+import { deferUnavailableLink, openDeferredLink } from './deferred-link';
 import { buildLinking } from './linking';
 import { MemberServices } from './MemberServices';
 import { navigationRef } from './navigation-ref';
@@ -84,6 +85,11 @@ export function RootNavigator({ viewer }: { viewer?: Viewer }) {
   const [isReady, setIsReady] = useState(false);
   const accessLevel = getAccessLevel(viewer);
   const theme = useNavigationTheme();
+  const linking = buildLinking(firstRouteByAccess[accessLevel]);
+
+  useEffect(() => {
+    if (isReady) openDeferredLink();
+  }, [isReady, accessLevel]);
 
   function handleReady() {
     setIsReady(true);
@@ -94,7 +100,9 @@ export function RootNavigator({ viewer }: { viewer?: Viewer }) {
     <ViewerContext value={viewer}>
       <NavigationContainer
         ref={navigationRef}
-        linking={buildLinking(firstRouteByAccess[accessLevel])}
+        linking={
+          accessLevel === 'approved' ? linking : { ...linking, getStateFromPath: deferUnavailableLink }
+        }
         theme={theme}
         onReady={handleReady}
       >
