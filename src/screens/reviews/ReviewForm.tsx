@@ -13,6 +13,8 @@ import { useStackNavigation } from '@/navigation/stack';
 
 import { StarRatingField } from './StarRatingField';
 
+export const REVIEW_FORM_TITLE = 'Leave a review';
+
 function getWording({ role, otherMember }: StayRequest) {
   if (role === 'guest') {
     const name = otherMember.deleted ? 'your host' : getFirstName(otherMember.name);
@@ -47,7 +49,7 @@ export function ReviewForm({ request }: { request: StayRequest }) {
   return (
     <FormScreen
       form={form}
-      header={<Header back="close" title="Leave a review" subtitle={deadline} />}
+      header={<Header back="close" title={REVIEW_FORM_TITLE} subtitle={deadline} />}
       submitLabel="Post review"
       onSubmit={postReview}
     >

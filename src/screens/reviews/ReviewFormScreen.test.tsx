@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StayRequest } from '@/api/generated';
 import { formatDate } from '@/lib/format';
@@ -18,8 +18,17 @@ function renderForm(overrides: Partial<StayRequest> = {}) {
 async function submitReview({ rating, text }: { rating?: number; text: string }) {
   fireEvent.changeText(await screen.findByLabelText('Your review'), text);
   if (rating) fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${rating} star`) }));
-  fireEvent.press(screen.getByRole('button', { name: 'Post review' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Post review' })));
 }
+
+test('has the same title before and after the request loads', async () => {
+  renderForm();
+  expect(screen.getByRole('heading', { name: 'Leave a review' })).toBeOnTheScreen();
+
+  await screen.findByRole('button', { name: 'Post review' });
+
+  expect(screen.getByRole('heading', { name: 'Leave a review' })).toBeOnTheScreen();
+});
 
 test('shows the deadline', async () => {
   renderForm({ lastReviewDate: '2099-04-14' });

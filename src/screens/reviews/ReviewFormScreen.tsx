@@ -12,9 +12,9 @@ import { SkeletonBlock, SkeletonCircle, SkeletonLine } from '@/components/Skelet
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
 import { useStayRequest } from '@/hooks/use-stay-request';
 
-import { ReviewForm } from './ReviewForm';
+import { REVIEW_FORM_TITLE, ReviewForm } from './ReviewForm';
 
-const header = <Header back="close" title="Your review" />;
+const header = <Header back="close" title={REVIEW_FORM_TITLE} />;
 
 const skeleton = (
   <>
