@@ -11,6 +11,7 @@ import { Wordmark } from '@/components/Wordmark';
 import { ExploreList } from './ExploreList';
 import { FilterBar, type FilterName } from './filters/FilterBar';
 import { ExploreMap } from './map/ExploreMap';
+import { usePrefetchMapCamera } from './map/use-map-camera';
 
 /** On a narrower screen, the logo would truncate the wordmark. */
 const MIN_WIDTH_WITH_LOGO = 375;
@@ -24,6 +25,8 @@ export function ExploreScreen() {
   const [view, setView] = useState<'list' | 'map'>('list');
   const [openFilter, setOpenFilter] = useState<FilterName>();
   const { width } = useWindowDimensions();
+  usePrefetchMapCamera();
+
   return (
     <Screen
       header={

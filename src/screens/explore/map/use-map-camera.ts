@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { queryClient } from '@/api';
 import type { Bounds, Place } from '@/api/generated';
 import { getMapBoundsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { getBoundsAround, padBounds, type Point } from '@/lib/geo';
@@ -23,6 +24,14 @@ async function findDevicePosition(location: LocationAdapter) {
   } catch {
     return undefined;
   }
+}
+
+/** Loads the camera of a member without a profile city early, so that the map waits only for its markers. */
+export function usePrefetchMapCamera() {
+  const hasProfilePlace = useViewer().place !== undefined;
+  useEffect(() => {
+    if (!hasProfilePlace) void queryClient.prefetchQuery(getMapBoundsOptions());
+  }, [hasProfilePlace]);
 }
 
 /**
