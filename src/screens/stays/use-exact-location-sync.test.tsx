@@ -69,7 +69,7 @@ test.each([
   const adapters = await storeAddress();
   mockCancellation();
 
-  await act(() => invalidateTags('stay'));
+  void invalidateTags('stay');
 
   await waitFor(async () => expect(await readStoredText(adapters)).toBe(''));
 });
