@@ -1,4 +1,5 @@
 import type { Review } from '@/api/generated';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { formatMonth } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
@@ -16,6 +17,7 @@ const roleLabels = { guest: 'Guest', host: 'Host' };
 
 export function ReviewCard({ review }: { review: Review }) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const { author } = review;
   const isOwnReview = useViewer().id === author.id;
 
@@ -35,9 +37,7 @@ export function ReviewCard({ review }: { review: Review }) {
         <MemberRow
           member={author}
           subtitle={roleLabels[review.authorRole]}
-          onPress={
-            author.deleted ? undefined : () => navigation.navigate('MemberProfile', { memberId: author.id })
-          }
+          onPress={author.deleted ? undefined : () => openProfile(author)}
           trailing={
             !isOwnReview && (
               <IconButton

@@ -1,23 +1,21 @@
-import { create } from 'zustand';
-
 import type { ListingSummary } from '@/api/generated';
 import { useStackNavigation } from '@/navigation/stack';
-import { registerSessionCleanup } from '@/stores/session';
+import { createLastOpenedStore } from '@/stores/last-opened';
 
-const useLastOpened = create<{ listing?: ListingSummary }>(() => ({}));
+/** The fields that a listing's screen shows before its detail loads. A host's own row has no country. */
+export type ListingPreview = Omit<ListingSummary, 'approxLat' | 'approxLng' | 'country'> & {
+  country?: string;
+};
 
-registerSessionCleanup(() => useLastOpened.setState({ listing: undefined }));
+const lastOpened = createLastOpenedStore<ListingPreview>();
+
+export const useOpenedListing = lastOpened.useItem;
 
 /** Returns a function that opens a listing's screen, which shows `listing` until the detail loads. */
 export function useOpenListing() {
   const navigation = useStackNavigation();
-  return (listing: ListingSummary) => {
-    useLastOpened.setState({ listing });
+  return (listing: ListingPreview) => {
+    lastOpened.setItem(listing);
     navigation.navigate('ListingDetail', { listingId: listing.id });
   };
-}
-
-/** Returns the summary that the listing was opened from. A deep link has none. */
-export function useOpenedListing(listingId: string) {
-  return useLastOpened(({ listing }) => (listing?.id === listingId ? listing : undefined));
 }

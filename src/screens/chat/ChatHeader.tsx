@@ -6,6 +6,7 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { type SheetAction, showActionSheet } from '@/components/overlay';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { getFirstName } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -13,13 +14,14 @@ const MAX_FONT_SCALE = 1.25;
 
 export function ChatHeader({ thread }: { thread: Thread | undefined }) {
   const { navigate } = useStackNavigation();
+  const openProfile = useOpenProfile();
   if (!thread) return <Header back title="Chat" />;
 
   const { member, readOnlyReason } = thread;
   const viewProfile: SheetAction = {
     label: 'View profile',
     icon: 'person-outline',
-    onPress: () => navigate('MemberProfile', { memberId: member.id }),
+    onPress: () => openProfile(member),
   };
   const reportMember: SheetAction = {
     label: `Report ${getFirstName(member.name)}`,

@@ -26,6 +26,14 @@ export function getCachedThread(memberId: string): Thread | undefined {
   return queryClient.getQueryData(getThreadQueryKey({ path: { memberId } }));
 }
 
+/** Finds a stay request among the cards of the cached threads. */
+export function findThreadRequest(requestId: string) {
+  return queryClient
+    .getQueriesData<Thread>(threadsFilter)
+    .flatMap(([, thread]) => thread?.requests ?? [])
+    .find(({ id }) => id === requestId);
+}
+
 async function fetchThread(memberId: string, signal: AbortSignal): Promise<Thread> {
   const { data: fetched } = await getThread({ path: { memberId }, signal });
   const missedMessages = await fetchMissedMessages(fetched, signal);

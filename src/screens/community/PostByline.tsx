@@ -2,17 +2,16 @@ import type { Post } from '@/api/generated';
 import { Column, Row } from '@/components/Layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Tag } from '@/components/Tag';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { capitalizeFirstLetter, formatTimeAgo, joinDetails } from '@/lib/format';
-import { useStackNavigation } from '@/navigation/stack';
 import { createStyles } from '@/theme';
 
 import { postKinds } from './post-kinds';
 
 export function PostByline({ post, showKind = false }: { post: Post; showKind?: boolean }) {
   const styles = useStyles();
-  const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const { label, icon, tone } = postKinds[post.kind];
-  const openProfile = () => navigation.navigate('MemberProfile', { memberId: post.author.id });
   return (
     <Row wrap style={styles.row}>
       <Column style={styles.author}>
@@ -24,7 +23,7 @@ export function PostByline({ post, showKind = false }: { post: Post; showKind?: 
             post.visibility === 'connections' && 'Connections',
             post.editedAt && 'Edited',
           )}
-          onPress={post.author.deleted ? undefined : openProfile}
+          onPress={post.author.deleted ? undefined : () => openProfile(post.author)}
         />
       </Column>
       {showKind && <Tag label={label} icon={icon} tone={tone} />}

@@ -13,9 +13,12 @@ import { RatingLabel } from '@/components/RatingLabel';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { Tag } from '@/components/Tag';
 import type { Tone } from '@/components/tone';
+import { useOpenListing } from '@/hooks/use-open-listing';
 import { formatCount } from '@/lib/format';
 import { formatListingDetails } from '@/lib/listing-format';
 import { useStackNavigation } from '@/navigation/stack';
+import { buildOwnSummary } from '@/screens/members/member-summary';
+import { useViewer } from '@/stores/session';
 import { createStyles } from '@/theme';
 
 import { OwnListingActions } from './OwnListingActions';
@@ -40,21 +43,22 @@ type OwnListingCardProps = { listing: OwnListingSummary; onDelete: () => void };
 export function OwnListingCard({ listing, onDelete }: OwnListingCardProps) {
   const navigation = useStackNavigation();
   const styles = useStyles();
-  const { status, pendingRequestCount } = listing;
+  const openListing = useOpenListing();
+  const viewer = useViewer();
+  const { status, photoKey, city, pendingRequestCount } = listing;
+
+  function handlePress() {
+    // Only a draft can lack a photo or a city.
+    if (status === 'draft' || !photoKey || !city)
+      navigation.navigate('ListingEditor', { listingId: listing.id });
+    else openListing({ ...listing, photoKey, city, host: buildOwnSummary(viewer) });
+  }
 
   return (
     <Card padding="sm">
-      <AppPressable
-        disabled={status === 'removed'}
-        onPress={() =>
-          navigation.navigate(status === 'draft' ? 'ListingEditor' : 'ListingDetail', {
-            listingId: listing.id,
-          })
-        }
-        style={styles.summary}
-      >
+      <AppPressable disabled={status === 'removed'} onPress={handlePress} style={styles.summary}>
         <View>
-          <MediaImage mediaKey={listing.photoKey} size="medium" style={styles.photo} />
+          <MediaImage mediaKey={photoKey} size="medium" style={styles.photo} />
           <Tag {...statusTags[status]} style={styles.status} />
         </View>
         <Column gap="sm" style={styles.details}>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { DirectoryEntry } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { Tag } from '@/components/Tag';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
 
@@ -11,6 +12,7 @@ import { DirectoryCard } from './DirectoryCard';
 /** Memoized, so that typing in the search field renders no row. */
 export const DirectoryRow = memo(function DirectoryRow({ entry }: { entry: DirectoryEntry }) {
   const { navigate } = useStackNavigation();
+  const openProfile = useOpenProfile();
   const { id: memberId, member, hosting } = entry;
   const isViewer = useViewer().id === memberId;
 
@@ -18,7 +20,7 @@ export const DirectoryRow = memo(function DirectoryRow({ entry }: { entry: Direc
     <DirectoryCard
       member={member}
       hosting={hosting}
-      onPress={() => navigate('MemberProfile', { memberId })}
+      onPress={() => openProfile(member)}
       trailing={
         isViewer ? (
           <Tag label="You" />

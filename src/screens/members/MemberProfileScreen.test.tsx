@@ -2,12 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { ScrollView } from 'react-native';
 
-import { queryClient } from '@/api';
-import type { DirectoryPage, MemberProfile, Viewer } from '@/api/generated';
-import { listMembersQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import type { MemberProfile, Viewer } from '@/api/generated';
 import { apiMock, buildErrorBody, buildMemberSummary, pressButton, renderScreen } from '@/testing';
 import { buildListingSummary } from '@/testing/listing-builders';
 
+import { DirectoryRow } from './DirectoryRow';
 import { MemberProfileScreen } from './MemberProfileScreen';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -23,9 +22,12 @@ const profile: MemberProfile = {
   reviews: [],
 };
 
-function cacheDirectoryRow() {
-  const page: DirectoryPage = { items: [{ id: 'ines', member: profile.member, hosting: false }] };
-  queryClient.setQueryData(listMembersQueryKey(), page);
+function pressDirectoryRow() {
+  const row = renderScreen(() => (
+    <DirectoryRow entry={{ id: 'ines', member: profile.member, hosting: false }} />
+  ));
+  fireEvent.press(screen.getByText(profile.member.name));
+  row.unmount();
 }
 
 async function renderProfile(viewer?: Partial<Viewer>) {
@@ -36,7 +38,7 @@ async function renderProfile(viewer?: Partial<Viewer>) {
 }
 
 test('shows the directory row’s data before the profile loads', async () => {
-  cacheDirectoryRow();
+  pressDirectoryRow();
 
   const loaded = renderProfile();
 
@@ -45,7 +47,7 @@ test('shows the directory row’s data before the profile loads', async () => {
 });
 
 test('drops the directory row’s data when the profile is hidden', async () => {
-  cacheDirectoryRow();
+  pressDirectoryRow();
   apiMock.onGet('/members/ines').reply(404, buildErrorBody('not_found'));
 
   renderScreen(MemberProfileScreen, { params: { memberId: 'ines' } });

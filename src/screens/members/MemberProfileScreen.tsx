@@ -8,10 +8,11 @@ import { Header } from '@/components/Header';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useOpenedMember } from '@/hooks/use-open-profile';
 import type { ScreenProps } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
 
-import { buildOwnSummary, findCachedSummary } from './member-summary';
+import { buildOwnSummary } from './member-summary';
 import { OwnProfileHints } from './OwnProfileHints';
 import { ProfileHero } from './ProfileHero';
 import { ProfileMenuButton } from './ProfileMenuButton';
@@ -24,6 +25,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
   const viewer = useViewer();
   const isOwn = memberId === viewer.id;
   const query = useQuery(getMemberProfileOptions({ path: { memberId } }));
+  const openedMember = useOpenedMember(memberId);
   const scrollViewRef = useRef<ScrollView>(null);
   const listingsOffsetRef = useRef(0);
   const scrollToListings = () => scrollViewRef.current?.scrollTo({ y: listingsOffsetRef.current });
@@ -31,7 +33,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>) {
   function getSummary() {
     if (isOwn) return buildOwnSummary(viewer);
     if (hasErrorCode(query.error, 'not_found')) return undefined;
-    return query.data?.member ?? findCachedSummary(memberId);
+    return query.data?.member ?? openedMember;
   }
   const member = getSummary();
 

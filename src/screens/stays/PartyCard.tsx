@@ -4,6 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { LinkedText } from '@/components/LinkedText';
 import { MemberRow } from '@/components/MemberRow';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import type { CachedStayRequest } from '@/hooks/use-stay-request';
 import { joinDetails } from '@/lib/format';
 import { getShortName } from '@/lib/stay-format';
@@ -12,6 +13,7 @@ import { useStackNavigation } from '@/navigation/stack';
 /** The other party, and the message with which the guest made the request. */
 export function PartyCard({ request: { role, otherMember, message } }: { request: CachedStayRequest }) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const params = { memberId: otherMember.id };
   const name = getShortName(otherMember);
 
@@ -21,7 +23,7 @@ export function PartyCard({ request: { role, otherMember, message } }: { request
         <MemberRow
           member={otherMember}
           subtitle={joinDetails(role === 'guest' ? 'Host' : 'Guest', otherMember.organization)}
-          onPress={otherMember.deleted ? undefined : () => navigation.navigate('MemberProfile', params)}
+          onPress={otherMember.deleted ? undefined : () => openProfile(otherMember)}
           trailing={
             !otherMember.deleted && (
               <IconButton

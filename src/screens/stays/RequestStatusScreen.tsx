@@ -12,6 +12,7 @@ import { SkeletonBlock } from '@/components/Skeleton';
 import { StayRequestRow } from '@/components/StayRequestCard';
 import { type CachedStayRequest, useStayRequest } from '@/hooks/use-stay-request';
 import { type ScreenProps, useStackNavigation } from '@/navigation/stack';
+import { findThreadRequest } from '@/screens/chat/thread-cache';
 import { PermissionPrompt } from '@/screens/notifications/PermissionNotice';
 
 import { ArrivalCard } from './ArrivalCard';
@@ -38,7 +39,9 @@ export function RequestStatusScreen({ route }: ScreenProps<'RequestStatus'>) {
   const query = useStayRequest(requestId);
   const request = query.data;
   const knownSummary =
-    request ?? findCachedItem<StayRequestSummary>('listStayRequests', ({ id }) => id === requestId);
+    request ??
+    findCachedItem<StayRequestSummary>('listStayRequests', ({ id }) => id === requestId) ??
+    findThreadRequest(requestId);
 
   return (
     <QueryScreen

@@ -7,6 +7,7 @@ import { LinkedText } from '@/components/LinkedText';
 import { ListingRow } from '@/components/ListingRow';
 import { MemberRow } from '@/components/MemberRow';
 import { Notice } from '@/components/Notice';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { formatTimeAgo, getFirstName } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -16,6 +17,7 @@ type OfferCardProps = { plan: TravelPlan; offer: HostOffer };
 
 export function OfferCard({ plan, offer }: OfferCardProps) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const { host } = offer.listing;
   return (
     <Card variant="highlight">
@@ -23,7 +25,7 @@ export function OfferCard({ plan, offer }: OfferCardProps) {
         <MemberRow
           member={host}
           subtitle={`Offered ${formatTimeAgo(offer.createdAt)}`}
-          onPress={() => navigation.navigate('MemberProfile', { memberId: host.id })}
+          onPress={() => openProfile(host)}
           trailing={
             <IconButton
               icon="chatbubble-outline"

@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SkeletonRows } from '@/components/Skeleton';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { formatCount, formatDateRange } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 
@@ -74,6 +75,7 @@ function MemberMatches({
   matches: { overlappingPlans, nearbyMembers, nearbyMemberCount },
 }: SectionProps) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   return (
     <>
       {overlappingPlans.length > 0 && (
@@ -100,7 +102,7 @@ function MemberMatches({
                 key={member.id}
                 member={member}
                 caption={member.organization ?? member.city}
-                onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
+                onPress={() => openProfile(member)}
               />
             ))}
           </ChipRow>

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { MemberRow } from '@/components/MemberRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { joinDetails } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/stack';
 
@@ -15,6 +16,7 @@ import { usePostDetail } from '../use-post-detail';
 export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>) {
   const { postId } = route.params;
   const { post } = usePostDetail(postId);
+  const openProfile = useOpenProfile();
   const attendees = usePagedQuery(listAttendeesInfiniteOptions({ path: { postId } }));
 
   return (
@@ -22,7 +24,7 @@ export function AttendeesScreen({ route, navigation }: ScreenProps<'Attendees'>)
       <PagedList
         query={attendees}
         renderItem={({ item: member }) => (
-          <Card padding="md" onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}>
+          <Card padding="md" onPress={() => openProfile(member)}>
             <MemberRow
               member={member}
               avatarSize={52}

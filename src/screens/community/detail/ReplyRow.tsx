@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { LinkedText } from '@/components/LinkedText';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { formatShortAge, joinDetails } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 import { createStyles } from '@/theme';
@@ -16,12 +17,13 @@ import { ContentMenuButton } from './ContentMenuButton';
 export const ReplyRow = memo(function ReplyRow({ postId, reply }: { postId: string; reply: Reply }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const { author } = reply;
   return (
     <Row gap="xxs" align="flex-start">
       <AppPressable
         aria-label={`${author.name}’s profile`}
-        onPress={() => navigation.navigate('MemberProfile', { memberId: author.id })}
+        onPress={() => openProfile(author)}
         style={styles.avatar}
       >
         <Avatar member={author} size={38} />

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { LinkedText } from '@/components/LinkedText';
 import { MemberRow } from '@/components/MemberRow';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { formatCount, getFirstName, joinDetails } from '@/lib/format';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
@@ -12,6 +13,7 @@ type HostCardProps = { host: MemberSummary; staysHosted?: number; note?: string 
 
 export function HostCard({ host, staysHosted = 0, note }: HostCardProps) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const isViewer = useViewer().id === host.id;
   const firstName = getFirstName(host.name);
   return (
@@ -25,7 +27,7 @@ export function HostCard({ host, staysHosted = 0, note }: HostCardProps) {
             host.organization,
             staysHosted > 0 && `${formatCount(staysHosted, 'stay')} hosted`,
           )}
-          onPress={() => navigation.navigate('MemberProfile', { memberId: host.id })}
+          onPress={() => openProfile(host)}
           trailing={
             !isViewer && (
               <IconButton

@@ -1,6 +1,7 @@
-import type { ListingSummary, UnavailableReason } from '@/api/generated';
+import type { UnavailableReason } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Footer, type FooterSummary } from '@/components/Footer';
+import type { ListingPreview } from '@/hooks/use-open-listing';
 import { formatDateRange, formatNights } from '@/lib/format';
 import { type DateSelection, toStayDates } from '@/lib/range-selection';
 import { useStackNavigation } from '@/navigation/stack';
@@ -15,7 +16,7 @@ const summariesByReason: Record<UnavailableReason, FooterSummary> = {
 };
 
 type ListingFooterProps = {
-  listing: ListingSummary;
+  listing: ListingPreview;
   unavailableReason?: UnavailableReason;
   selection: DateSelection;
 };

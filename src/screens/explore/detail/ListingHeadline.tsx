@@ -1,13 +1,13 @@
-import type { ListingSummary } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { RatingLabel } from '@/components/RatingLabel';
 import { Tag } from '@/components/Tag';
+import type { ListingPreview } from '@/hooks/use-open-listing';
 import { formatCount } from '@/lib/format';
 import { placeTypes } from '@/lib/place-types';
 import { useTheme } from '@/theme';
 
-export function ListingHeadline({ listing, maxNights }: { listing: ListingSummary; maxNights?: number }) {
+export function ListingHeadline({ listing, maxNights }: { listing: ListingPreview; maxNights?: number }) {
   const { spacing } = useTheme();
   const { label, icon } = placeTypes[listing.placeType];
   return (
@@ -18,7 +18,7 @@ export function ListingHeadline({ listing, maxNights }: { listing: ListingSummar
         </AppText>
         <Row wrap style={{ columnGap: spacing.sm }}>
           <AppText variant="secondary" color="textMuted">
-            {listing.city}, {listing.country}
+            {[listing.city, listing.country].filter(Boolean).join(', ')}
           </AppText>
           <RatingLabel showCount rating={listing.rating} />
         </Row>

@@ -1,11 +1,13 @@
-import type { ListingSummary } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { showActionSheet, type SheetAction } from '@/components/overlay';
+import type { ListingPreview } from '@/hooks/use-open-listing';
+import { useOpenProfile } from '@/hooks/use-open-profile';
 import { useStackNavigation } from '@/navigation/stack';
 import { useViewer } from '@/stores/session';
 
-export function ListingMenuButton({ listing }: { listing: ListingSummary }) {
+export function ListingMenuButton({ listing }: { listing: ListingPreview }) {
   const navigation = useStackNavigation();
+  const openProfile = useOpenProfile();
   const isHost = useViewer().id === listing.host.id;
 
   const hostActions: SheetAction[] = [
@@ -20,7 +22,7 @@ export function ListingMenuButton({ listing }: { listing: ListingSummary }) {
     {
       label: 'View host’s profile',
       icon: 'person-outline',
-      onPress: () => navigation.navigate('MemberProfile', { memberId: listing.host.id }),
+      onPress: () => openProfile(listing.host),
     },
     {
       label: 'Report listing',
