@@ -86,6 +86,21 @@ defineScreens('auth', [
   },
   { name: 'application-rejected', member: 'victor', path: '/' },
   { name: 'member-suspended', member: 'marcus', path: '/' },
+  {
+    name: 'profile-setup',
+    member: 'noah',
+    path: '/',
+    prepare: async (page) => {
+      await overrideViewer(page, {
+        name: '',
+        organization: '',
+        bio: '',
+        place: undefined,
+        photoKey: undefined,
+      });
+      await page.getByRole('heading', { name: 'Welcome to Porchlight' }).waitFor();
+    },
+  },
   { name: 'security', member: 'ines', path: '/security', states: ['loading', 'error', 'offline'] },
   {
     name: 'security-with-passkey',

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { listNotifications } from '@/api/generated';
+
+import type { MemberSession } from '../../dev/fixtures/members';
 import { defineScreens } from '../support/screens';
 import { buildPostPath } from '../support/seed-posts';
 
@@ -7,6 +10,14 @@ function pressButtons(...names: string[]) {
   return async (page: Page) => {
     for (const name of names) await page.getByRole('button', { name }).first().click();
   };
+}
+
+/** A cancelled event is not in the feed. Its attendees reach it from their notification. */
+async function findCancelledEventPath({ client }: MemberSession) {
+  const { data } = await listNotifications({ client, query: { limit: 50 } });
+  const notification = data.items.find(({ type }) => type === 'event_cancelled');
+  if (!notification) throw new Error('the member has no event_cancelled notification');
+  return notification.path;
 }
 
 const scrollToVisibility = (page: Page) =>
@@ -42,6 +53,7 @@ defineScreens('community', [
   { name: 'event', member: 'amara', path: buildPostPath('lisbonDinner') },
   { name: 'event-attending', member: 'amara', path: buildPostPath('tokyoWalk') },
   { name: 'event-ended', member: 'amara', path: buildPostPath('amsterdamPicnic') },
+  { name: 'event-cancelled', member: 'amara', path: findCancelledEventPath },
   {
     name: 'event-deletion',
     member: 'ines',

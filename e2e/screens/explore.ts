@@ -60,8 +60,8 @@ defineScreens('explore', [
     prepare: async (page) => {
       await page.route('**/map/markers?*', respondWithError(500, 'internal_error'));
       await openMap(page, 'Lisbon, Portugal');
-      await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
+    locateResult: (page) => page.getByRole('button', { name: 'Retry' }),
   },
   {
     ...explore,

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import path from 'node:path';
 
 import type { MemberSession } from '../../dev/fixtures/members';
@@ -16,6 +16,8 @@ type Screen = {
   path: string | ((member: MemberSession) => Promise<string>);
   /** Operates the screen after it has loaded. It runs in the loaded and offline states. */
   prepare?: (page: Page, member: MemberSession) => Promise<unknown>;
+  /** Finds an element to wait for in each variant, because a change of size makes the screen load again. */
+  locateResult?: (page: Page) => Locator;
   /** The states to capture besides the loaded one. */
   states?: ('loading' | 'error' | 'offline' | 'unavailable')[];
 };
@@ -72,6 +74,7 @@ async function captureState(openApp, feature, screen: Screen, state) {
   for (const variant of selectedVariants) {
     await switchVariant(variant);
     await waitUntilIdle();
+    await screen.locateResult?.(page).waitFor();
     await page.screenshot({ path: path.join(screenshotDirectory, variant, feature, fileName) });
     if (variant === 'light') await checkAccessibility(page);
   }
