@@ -89,7 +89,12 @@ func (s *Server) serveHTTP(ctx context.Context, listener net.Listener, handler h
 }
 
 func (s *Server) workJobs(ctx context.Context) error {
-	client, err := river.NewClient(riverpgxv5.New(s.options.Store.Pool), s.Jobs.BuildConfig(s.options.Logger))
+	pool, err := s.options.Store.OpenQueuePool(ctx)
+	if err != nil {
+		return fmt.Errorf("create the job queue's connection pool: %w", err)
+	}
+	defer pool.Close()
+	client, err := river.NewClient(riverpgxv5.New(pool), s.Jobs.BuildConfig(s.options.Logger))
 	if err != nil {
 		return fmt.Errorf("create the job client: %w", err)
 	}

@@ -15,7 +15,10 @@ import (
 	"porchlight/internal/db"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout      = 5 * time.Second
+	maxQueueConnections = 2
+)
 
 // Store runs each query on a pooled connection. It carries the clock because queries take the
 // current time as a parameter.
@@ -49,6 +52,14 @@ func Open(ctx context.Context, databaseURL string, timeSource clock.Clock) (*Sto
 		return nil, fmt.Errorf("create the job queue client: %w", err)
 	}
 	return &Store{Queries: db.New(pool), Clock: timeSource, Pool: pool, queue: queue}, nil
+}
+
+// OpenQueuePool returns a separate pool for fetching and completing jobs. The caller closes it.
+func (s *Store) OpenQueuePool(ctx context.Context) (*pgxpool.Pool, error) {
+	poolConfig := s.Pool.Config()
+	poolConfig.MinConns, poolConfig.MaxConns = 0, maxQueueConnections
+	poolConfig.AfterConnect = configureQueueConnection
+	return pgxpool.NewWithConfig(ctx, poolConfig)
 }
 
 // Close closes the pool's connections.
