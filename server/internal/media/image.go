@@ -33,10 +33,10 @@ type variant struct {
 }
 
 // variants is ordered from the largest, because each is scaled from the one before it. The targets
-// keep three cards, each with a medium photo and a small avatar, under 300 KB.
+// keep a page of listings and three cards, each with a medium photo and a small avatar, under 300 KB.
 var variants = []variant{
 	{size: api.MediaSizeLarge, longEdge: 2048, targetBytes: 1_000_000},
-	{size: api.MediaSizeMedium, longEdge: 960, targetBytes: 85_000},
+	{size: api.MediaSizeMedium, longEdge: 960, targetBytes: 80_000},
 	{size: api.MediaSizeSmall, longEdge: 320, targetBytes: 14_000},
 }
 
@@ -115,17 +115,21 @@ func newFileReader(file io.ReaderAt) io.Reader {
 	return io.NewSectionReader(file, 0, maxFileBytes)
 }
 
-// encodeJPEG uses the highest of jpegQualities that fits targetBytes, or else the lowest.
+// encodeJPEG uses the highest of jpegQualities that fits targetBytes. If none does, it scales the image down.
 func encodeJPEG(source image.Image, targetBytes int) ([]byte, error) {
 	var encoded bytes.Buffer
-	for _, quality := range jpegQualities {
+	for qualities := jpegQualities; ; {
 		encoded.Reset()
-		if err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(quality)); err != nil {
-			return nil, err
+		err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(qualities[0]))
+		if err != nil || encoded.Len() <= targetBytes {
+			return encoded.Bytes(), err
 		}
-		if encoded.Len() <= targetBytes {
-			break
+		if len(qualities) > 1 {
+			qualities = qualities[1:]
+			continue
 		}
+		size := source.Bounds().Size()
+		longEdge := max(size.X, size.Y) * 7 / 8
+		source = imaging.Fit(source, longEdge, longEdge, imaging.CatmullRom)
 	}
-	return encoded.Bytes(), nil
 }

@@ -1,9 +1,12 @@
 package media_test
 
 import (
+	"bytes"
+	"crypto/rand"
 	"fmt"
 	"image"
 	"image/color"
+	"image/png"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -71,6 +74,19 @@ func TestVariantFitsItsLongEdge(t *testing.T) {
 			assert.Equal(t, testCase.expected, decodeJPEG(t, stored).Bounds().Size())
 		})
 	}
+}
+
+func TestDetailedPhotoFitsTheMediumByteTarget(t *testing.T) {
+	t.Parallel()
+	member := servertest.Start(t).CreateMember("Inês Carvalho")
+	noise := image.NewGray(image.Rect(0, 0, 640, 480))
+	rand.Read(noise.Pix)
+	var file bytes.Buffer
+	require.NoError(t, png.Encode(&file, noise))
+
+	stored := uploadAndDownload(member, file.Bytes(), "?size=medium")
+
+	assert.LessOrEqual(t, len(stored), 80_000)
 }
 
 func TestTransparentPixelsBecomeWhite(t *testing.T) {
