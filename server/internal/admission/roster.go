@@ -14,27 +14,28 @@ import (
 )
 
 func (h *Handler) ListRosterEntries(ctx context.Context, request api.ListRosterEntriesRequestObject) (api.ListRosterEntriesResponseObject, error) {
-	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, "")
+	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, pagination.FirstSearchKey)
 	if err != nil {
 		return nil, err
 	}
-	queryText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
-	rows, err := store.QueryWithCustomPlan(ctx, h.Store, (*db.Queries).SearchRosterEntries, db.SearchRosterEntriesParams{
-		QueryText:  queryText,
-		AfterEmail: page.After,
-		RowLimit:   page.RowLimit,
+	searchText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
+	rows, err := h.Store.SearchRosterEntries(ctx, db.SearchRosterEntriesParams{
+		SearchText:   searchText,
+		AfterSortKey: page.After.SortKey,
+		AfterID:      page.After.ID,
+		RowLimit:     page.RowLimit,
 	})
 	if err != nil {
 		return nil, err
 	}
 	var response api.ListRosterEntries200JSONResponse
-	response.Items, response.NextCursor = pagination.BuildPage(page, rows, func(row db.RosterEntry) (api.RosterEntry, string) {
-		return buildRosterEntry(row), row.Email
+	response.Items, response.NextCursor = pagination.BuildPage(page, rows, func(row db.SearchRosterEntriesRow) (api.RosterEntry, pagination.SearchKey) {
+		return buildRosterEntry(row.RosterEntry), pagination.SearchKey{SortKey: row.SortKey, ID: row.RosterEntry.ID}
 	})
-	if queryText != "" || page.After != "" {
+	if searchText != "" || lo.FromPtr(request.Params.Cursor) != "" {
 		return response, nil
 	}
-	totals, err := h.Store.CountRosterEntries(ctx)
+	totals, err := h.Store.GetRosterTotals(ctx)
 	response.Totals = &api.RosterTotals{EntryCount: totals.EntryCount, ClaimedCount: totals.ClaimedCount}
 	return response, err
 }

@@ -3,7 +3,6 @@ package member
 import (
 	"context"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"porchlight/internal/access"
@@ -12,14 +11,9 @@ import (
 	"porchlight/internal/pagination"
 )
 
-type directoryKey struct {
-	SortKey []byte
-	ID      uuid.UUID
-}
-
 func (h *Handler) ListMembers(ctx context.Context, request api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
 	viewerID := access.GetViewer(ctx).ID
-	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, directoryKey{SortKey: []byte{}})
+	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, pagination.FirstSearchKey)
 	if err != nil {
 		return nil, err
 	}
@@ -35,9 +29,9 @@ func (h *Handler) ListMembers(ctx context.Context, request api.ListMembersReques
 	if err != nil {
 		return nil, err
 	}
-	items, nextCursor := pagination.BuildPage(page, rows, func(row db.SearchDirectoryRow) (api.DirectoryEntry, directoryKey) {
-		member := access.BuildMemberSummary(viewerID, row.MemberSummary)
-		return api.DirectoryEntry{ID: member.ID, Member: member, Hosting: row.IsHosting}, directoryKey{SortKey: row.SortKey, ID: member.ID}
+	items, nextCursor := pagination.BuildPage(page, rows, func(row db.SearchDirectoryRow) (api.DirectoryEntry, pagination.SearchKey) {
+		entry := api.DirectoryEntry{ID: row.MemberSummary.ID, Member: access.BuildMemberSummary(viewerID, row.MemberSummary), Hosting: row.IsHosting}
+		return entry, pagination.SearchKey{SortKey: row.SortKey, ID: entry.ID}
 	})
 	return api.ListMembers200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }

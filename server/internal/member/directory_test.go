@@ -71,24 +71,28 @@ func TestDirectorySearch(t *testing.T) {
 		searchText string
 		expected   []string
 	}{
-		"name without its accent":    {"jose", []string{jose}},
-		"city without its accents":   {"lodz", []string{lucja}},
-		"upper case with accents":    {"ŁÓDŹ", []string{lucja}},
-		"combining accent":           {"Jose\u0301", []string{jose}},
-		"one letter":                 {"n", []string{lucja}},
-		"organization prefix":        {"sol", []string{jose, sean}},
-		"words in any order":         {" lisbon  solar jos", []string{jose}},
-		"words of different members": {"jose lodz", []string{}},
-		"city and country":           {"Lisbon, Portugal", []string{jose}},
-		"straight apostrophe":        {"o'brien", []string{sean}},
-		"part of a hyphenated name":  {"hall", []string{sean}},
-		"given name without a space": {"太郎", []string{taro}},
-		"Cyrillic in lower case":     {"ольга", []string{olga}},
-		"percent sign as text":       {"%", []string{jose}},
-		"underscore as text":         {"_", []string{lucja}},
-		"underscore is no wildcard":  {"j_se", []string{}},
-		"backslash as text":          {`\`, []string{}},
-		"longest search":             {strings.Repeat("x", 200), []string{}},
+		"name without its accent":            {"jose", []string{jose}},
+		"city without its accents":           {"lodz", []string{lucja}},
+		"upper case with accents":            {"ŁÓDŹ", []string{lucja}},
+		"combining accent":                   {"Jose\u0301", []string{jose}},
+		"one letter":                         {"n", []string{lucja}},
+		"organization prefix":                {"sol", []string{jose, sean}},
+		"words in any order":                 {" lisbon  solar jos", []string{jose}},
+		"words of different members":         {"jose lodz", []string{}},
+		"city and country":                   {"Lisbon, Portugal", []string{jose}},
+		"straight apostrophe":                {"o'brien", []string{sean}},
+		"part of a hyphenated name":          {"hall", []string{sean}},
+		"given name without a space":         {"太郎", []string{taro}},
+		"Cyrillic in lower case":             {"ольга", []string{olga}},
+		"percent sign as text":               {"%", []string{jose}},
+		"underscore as text":                 {"_", []string{lucja}},
+		"email address":                      {"example", []string{}},
+		"prefix between two indexed lengths": {"solo", []string{}},
+		"whole of a long word":               {"portugal", []string{jose}},
+		"long word with another ending":      {"portuguese", []string{}},
+		"underscore is no wildcard":          {"j_se", []string{}},
+		"backslash as text":                  {`\`, []string{}},
+		"longest search":                     {strings.Repeat("x", 200), []string{}},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -146,6 +150,29 @@ func TestSummaryCountsMembersCitiesAndCohorts(t *testing.T) {
 	setCohort(app, neighbour, "2021")
 
 	assert.Equal(t, api.DirectorySummary{MemberCount: 4, CityCount: 2, Cohorts: []string{"2021", "2019"}}, getSummary(viewer))
+}
+
+func TestSummaryFollowsAMoveToAnotherCity(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	viewer, other := app.CreateMember("Inês Carvalho"), app.CreateMember("Rui Mendes")
+	viewer.UpdateProfile(servertest.WithCity(servertest.LisbonPlaceID))
+	other.UpdateProfile(servertest.WithCity(servertest.RomePlaceID))
+
+	other.UpdateProfile(servertest.WithCity(servertest.LisbonPlaceID))
+
+	assert.Equal(t, 1, getSummary(viewer).CityCount)
+}
+
+func TestMutualBlockIsSubtractedOnce(t *testing.T) {
+	t.Parallel()
+	app := servertest.Start(t)
+	viewer, other := app.CreateMember("Inês Carvalho"), app.CreateMember("Rui Mendes")
+
+	app.InsertBlock(viewer, other)
+	app.InsertBlock(other, viewer)
+
+	assert.Equal(t, 1, getSummary(viewer).MemberCount)
 }
 
 func TestDirectoryOmits(t *testing.T) {

@@ -34,5 +34,5 @@ func TestEraseMemberDataLeavesAnAnonymousRow(t *testing.T) {
 		ShowLocation: true, ShowOrganization: true, DirectoryVisible: true,
 	}
 	assert.Equal(t, expected, row)
-	assert.Zero(t, app.CountRows("directory_terms"))
+	assert.Zero(t, app.CountRows("search_terms"))
 }

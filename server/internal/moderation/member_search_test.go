@@ -65,3 +65,12 @@ func TestMemberSearchShowsTheSuspensionReason(t *testing.T) {
 
 	assert.Equal(t, new("Asked guests to pay."), searchMembers(f.admin, "status=suspended").Items[0].SuspensionReason)
 }
+
+func TestMemberSearchFollowsAnEmailChange(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.reporter.ChangeEmail("p.nair@example.net")
+
+	assert.Equal(t, []string{"Priya Shah"}, listNames(searchMembers(f.admin, "q=nair")))
+}

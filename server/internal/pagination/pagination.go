@@ -27,6 +27,15 @@ var (
 	OldestFirst = TimeKey{}
 )
 
+// SearchKey is the sort key of a list that the SQL function search_records orders.
+type SearchKey struct {
+	SortKey []byte
+	ID      uuid.UUID
+}
+
+// FirstSearchKey precedes every row of a search.
+var FirstSearchKey = SearchKey{SortKey: []byte{}}
+
 var errInvalidCursor = apperror.NewInvalidField("cursor", "is not a nextCursor of this list")
 
 // Page selects the rows that follow the key After.

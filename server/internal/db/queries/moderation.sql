@@ -5,18 +5,17 @@ SELECT pg_advisory_xact_lock(hashtext('admin_actions'));
 SELECT EXISTS (SELECT FROM members WHERE status = 'approved' AND id <> @member_id);
 
 -- name: SearchManagedMembers :many
-SELECT sqlc.embed(members), suspensions.reason AS suspension_reason,
+SELECT entry.sort_key, members.id, members.name, members.email, members.photo_key, members.status, members.role,
+    members.created_at, suspensions.reason AS suspension_reason,
     (members.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS is_blocked
-FROM members
+FROM search_records(
+    'managed_members', @search_text::text,
+    ARRAY[build_search_tag('status', @status::text), build_search_tag('role', @role::text)],
+    @after_sort_key::bytea, @after_id::uuid
+) AS entry
+JOIN members ON members.id = entry.record_id
 LEFT JOIN suspensions ON suspensions.member_id = members.id AND members.status = 'suspended'
-WHERE members.status <> 'deleted' AND (members.status <> 'pending' OR members.applied_at IS NOT NULL)
-  AND (sqlc.narg(status)::member_status IS NULL OR members.status = sqlc.narg(status))
-  AND (sqlc.narg(role)::member_role IS NULL OR members.role = sqlc.narg(role))
-  AND normalize_search_text(members.name || ' ' || members.email) LIKE build_search_pattern(@search_text::text)
-  AND (normalize_search_text(members.name), members.id) > (
-      coalesce((SELECT normalize_search_text(previous.name) FROM members AS previous WHERE previous.id = @after_id::uuid), ''),
-      @after_id::uuid)
-ORDER BY normalize_search_text(members.name), members.id
+ORDER BY entry.sort_key, entry.record_id
 LIMIT @row_limit::integer;
 
 -- name: SetMemberRole :exec

@@ -1,12 +1,12 @@
 -- name: SearchRosterEntries :many
-SELECT * FROM roster_entries
-WHERE email > @after_email
-  AND search_text LIKE build_search_pattern(@query_text::text)
-ORDER BY email
+SELECT entry.sort_key, sqlc.embed(roster_entries)
+FROM search_records('roster', @search_text::text, '{}', @after_sort_key::bytea, @after_id::uuid) AS entry
+JOIN roster_entries ON roster_entries.id = entry.record_id
+ORDER BY entry.sort_key, entry.record_id
 LIMIT @row_limit::integer;
 
--- name: CountRosterEntries :one
-SELECT count(*)::integer AS entry_count, count(claimed_by)::integer AS claimed_count FROM roster_entries;
+-- name: GetRosterTotals :one
+SELECT entry_count, claimed_count FROM roster_totals;
 
 -- name: FindRosterEmails :many
 SELECT email FROM roster_entries WHERE email IN (SELECT unnest(@emails::text[]));
