@@ -24,21 +24,26 @@ func (h *Handler) ListThreads(ctx context.Context, request api.ListThreadsReques
 		return nil, err
 	}
 	items, nextCursor := pagination.BuildPage(page, rows, func(row db.ListThreadsRow) (api.ThreadSummary, pagination.TimeKey) {
-		return buildThreadSummary(viewerID, row), pagination.TimeKey{Time: *row.LastActivityAt, ID: row.ID}
+		return buildThreadSummary(viewerID, row), pagination.TimeKey{Time: *row.LastActivityAt, ID: row.ThreadID}
 	})
-	unreadCount, err := h.Store.CountUnreadMessages(ctx, viewerID)
-	return api.ListThreads200JSONResponse{Items: items, NextCursor: nextCursor, UnreadCount: unreadCount}, err
+	response := api.ListThreads200JSONResponse{Items: items, NextCursor: nextCursor}
+	if len(rows) > 0 {
+		response.UnreadCount = rows[0].TotalUnreadCount
+	} else {
+		response.UnreadCount, err = h.Store.CountUnreadMessages(ctx, viewerID)
+	}
+	return response, err
 }
 
 func buildThreadSummary(viewerID uuid.UUID, row db.ListThreadsRow) api.ThreadSummary {
 	other := otherMember{summary: row.MemberSummary, isBlockedByViewer: row.IsBlockedByViewer, hasBlockedViewer: row.HasBlockedViewer}
 	thread := api.ThreadSummary{
-		ID: row.ID, Member: other.buildSummary(viewerID), ReadOnlyReason: other.getReadOnlyReason(),
+		ID: row.ThreadID, Member: other.buildSummary(viewerID), ReadOnlyReason: other.getReadOnlyReason(),
 		RequestID: row.RequestID, LastMessageAt: *row.LastActivityAt, UnreadCount: row.UnreadCount,
 	}
 	if row.MessageID != nil {
 		thread.LastMessage = new(buildMessage(db.Message{
-			ID: *row.MessageID, ThreadID: row.ID, Sequence: row.LastSequence, SenderID: *row.SenderID,
+			ID: *row.MessageID, ThreadID: row.ThreadID, Sequence: row.LastSequence, SenderID: *row.SenderID,
 			ClientID: *row.ClientID, Text: *row.Text, SentAt: *row.SentAt, ReadAt: row.ReadAt, RemovedAt: row.RemovedAt,
 		}))
 	}

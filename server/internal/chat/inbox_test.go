@@ -60,3 +60,12 @@ func TestInboxPagesFromTheMostRecentlyActiveThread(t *testing.T) {
 	assert.Equal(t, tom.ID, secondPage.Items[0].Member.ID)
 	assert.Nil(t, secondPage.NextCursor)
 }
+
+func TestInboxPageCountsTheUnreadMessagesOfEveryThread(t *testing.T) {
+	t.Parallel()
+	app, sara, ines := startWithTwoMembers(t)
+	sendMessages(ines, sara, 2)
+	app.CreateMember("Tom Visser").SendMessage(sara, "Hello")
+
+	assert.Equal(t, 3, servertest.Decode[api.ThreadPage](sara.Get("/threads?limit=1")).UnreadCount)
+}

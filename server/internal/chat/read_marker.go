@@ -17,16 +17,12 @@ func (h *Handler) MarkThreadRead(ctx context.Context, request api.MarkThreadRead
 		if _, err := access.LockViewer(ctx, tx); err != nil {
 			return err
 		}
-		reader, err := tx.GetThreadMember(ctx, db.GetThreadMemberParams{ThreadID: request.ThreadID, MemberID: access.GetViewer(ctx).ID})
-		if err != nil {
-			return err
-		}
-		thread, err := tx.LockThread(ctx, request.ThreadID)
+		reader, err := tx.LockThreadMember(ctx, db.LockThreadMemberParams{ThreadID: request.ThreadID, MemberID: access.GetViewer(ctx).ID})
 		if err != nil {
 			return err
 		}
 		// A marker beyond the last message would count future messages as read.
-		sequence := min(request.Body.Sequence, thread.LastSequence)
+		sequence := min(request.Body.Sequence, reader.LastSequence)
 		if sequence <= reader.ReadSequence {
 			return nil
 		}

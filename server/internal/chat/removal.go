@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"porchlight/internal/api"
 	"porchlight/internal/db"
@@ -18,19 +17,22 @@ func RemoveMessage(ctx context.Context, tx *store.Tx, messageID uuid.UUID) error
 	if err != nil {
 		return err
 	}
-	thread, err := tx.LockThread(ctx, message.ThreadID)
+	sender, err := tx.GetThreadMember(ctx, db.GetThreadMemberParams{ThreadID: message.ThreadID, MemberID: message.SenderID})
+	if err != nil {
+		return err
+	}
+	recipient, err := tx.LockThreadMember(ctx, db.LockThreadMemberParams{ThreadID: message.ThreadID, MemberID: sender.OtherMemberID})
 	if err != nil {
 		return err
 	}
 	if err := tx.RemoveMessage(ctx, db.RemoveMessageParams{ID: messageID, Now: tx.Now}); err != nil {
 		return err
 	}
-	recipientID := lo.Ternary(message.SenderID == thread.MemberA, thread.MemberB, thread.MemberA)
-	if err := recountUnreadMessages(ctx, tx, thread.ID, recipientID); err != nil {
+	if err := recountUnreadMessages(ctx, tx, message.ThreadID, recipient.MemberID); err != nil {
 		return err
 	}
-	frame := api.MessageRemovedFrame{Type: api.MessageRemovedFrameTypeMessageRemoved, ThreadID: thread.ID, ID: messageID}
-	return realtime.PublishFrame(ctx, tx, frame, message.SenderID, recipientID)
+	frame := api.MessageRemovedFrame{Type: api.MessageRemovedFrameTypeMessageRemoved, ThreadID: message.ThreadID, ID: messageID}
+	return realtime.PublishFrame(ctx, tx, frame, message.SenderID, recipient.MemberID)
 }
 
 // RemoveConnection disconnects two members at a block. Their earlier messages no longer count, so

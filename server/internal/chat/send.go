@@ -2,8 +2,10 @@ package chat
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
@@ -36,24 +38,24 @@ func findOrCreateMessage(ctx context.Context, tx *store.Tx, frame api.MessageSen
 	if err != nil {
 		return db.Message{}, err
 	}
-	state, err := tx.GetSendState(ctx, db.GetSendStateParams{ThreadID: frame.ThreadID, SenderID: senderID, ClientID: frame.ClientID})
+	if recipient.Status != db.MemberStatusApproved {
+		return findOriginalMessage(ctx, tx, frame, senderID)
+	}
+	// IDs in time order keep the inserts into the primary key on one page.
+	message, err := tx.CreateMessage(ctx, db.CreateMessageParams{
+		ID: uuid.Must(uuid.NewV7()), ThreadID: frame.ThreadID, SenderID: senderID, RecipientID: recipient.ID,
+		ClientID: frame.ClientID, Text: frame.Text, Now: tx.Now,
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return findOriginalMessage(ctx, tx, frame, senderID)
+	}
 	if err != nil {
-		return db.Message{}, err
+		return message, err
 	}
-
-	if state.ExistingMessageID != nil {
-		return getOriginalMessage(ctx, tx, *state.ExistingMessageID, frame.ThreadID)
+	if err := notification.QueueMessagePush(ctx, tx, recipient.ID, message.ID); err != nil {
+		return message, err
 	}
-	if state.HasBlock || recipient.Status != db.MemberStatusApproved {
-		return db.Message{}, errReadOnly
-	}
-	if state.FormsConnection {
-		err := tx.CreateConnection(ctx, db.CreateConnectionParams{MemberID: senderID, OtherMemberID: recipient.ID, Now: tx.Now})
-		if err != nil {
-			return db.Message{}, err
-		}
-	}
-	return deliverMessage(ctx, tx, frame, senderID, recipient.ID)
+	return message, realtime.PublishMessage(ctx, tx, buildMessage(message), recipient.ID)
 }
 
 // lockBothMembers is access.LockViewer for a caller that knows only the thread. The locks serialize
@@ -76,24 +78,14 @@ func lockBothMembers(ctx context.Context, tx *store.Tx, threadID, senderID uuid.
 	return recipient, nil
 }
 
-func getOriginalMessage(ctx context.Context, tx *store.Tx, messageID, threadID uuid.UUID) (db.Message, error) {
-	message, err := tx.GetMessage(ctx, messageID)
-	if err == nil && message.ThreadID != threadID {
+// findOriginalMessage answers a frame that created no message: it is a retry, or the thread is read-only.
+func findOriginalMessage(ctx context.Context, tx *store.Tx, frame api.MessageSendFrame, senderID uuid.UUID) (db.Message, error) {
+	message, err := tx.FindMessageByClientID(ctx, db.FindMessageByClientIDParams{SenderID: senderID, ClientID: frame.ClientID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return db.Message{}, errReadOnly
+	}
+	if err == nil && message.ThreadID != frame.ThreadID {
 		return db.Message{}, errClientIDReused
 	}
 	return message, err
-}
-
-func deliverMessage(ctx context.Context, tx *store.Tx, frame api.MessageSendFrame, senderID, recipientID uuid.UUID) (db.Message, error) {
-	message, err := tx.CreateMessage(ctx, db.CreateMessageParams{
-		ThreadID: frame.ThreadID, SenderID: senderID, RecipientID: recipientID,
-		ClientID: frame.ClientID, Text: frame.Text, Now: tx.Now,
-	})
-	if err != nil {
-		return message, err
-	}
-	if err := notification.QueueMessagePush(ctx, tx, recipientID, message.ID); err != nil {
-		return message, err
-	}
-	return message, realtime.PublishMessage(ctx, tx, buildMessage(message), recipientID)
 }

@@ -34,7 +34,7 @@ func (c category) isEmailedWhenUnread() bool {
 	return c == categoryRequests || c == categoryAdmin
 }
 
-func (c category) isEnabled(recipient db.GetNotificationRecipientRow) bool {
+func (c category) isEnabled(recipient db.NotificationRecipient) bool {
 	if recipient.Status != db.MemberStatusApproved {
 		return false
 	}

@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 
 	"porchlight/internal/access"
 	"porchlight/internal/api"
@@ -25,12 +24,7 @@ type SocketPushGateway struct {
 
 // Send implements PushGateway.
 func (g SocketPushGateway) Send(ctx context.Context, memberID uuid.UUID, payload api.PushFrame) error {
-	tokens, err := g.Store.ListPushTokens(ctx, memberID)
-	if err != nil || len(tokens) == 0 {
-		return err
-	}
-	sessionIDs := lo.Map(tokens, func(token db.PushToken, _ int) uuid.UUID { return token.SessionID })
-	return realtime.PublishPush(ctx, g.Store.Queries, memberID, sessionIDs, payload)
+	return realtime.PublishPush(ctx, g.Store.Queries, memberID, payload)
 }
 
 func (h *Handler) RegisterPushToken(ctx context.Context, request api.RegisterPushTokenRequestObject) (api.RegisterPushTokenResponseObject, error) {

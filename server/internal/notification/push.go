@@ -43,30 +43,26 @@ func (h *Handler) pushNotification(ctx context.Context, args pushNotificationArg
 	if err != nil {
 		return err
 	}
-	return h.sendPush(ctx, args.MemberID, getCategory(db.NotificationType(notification.Type)), api.PushFrame{
+	recipient, err := h.Store.GetNotificationRecipient(ctx, args.MemberID)
+	if err != nil || !getCategory(db.NotificationType(notification.Type)).isEnabled(recipient) {
+		return err
+	}
+	return h.Push.Send(ctx, args.MemberID, api.PushFrame{
 		ID: notification.ID.String(), Title: notification.Title, Body: notification.Body, Path: notification.Path,
 	})
 }
 
 func (h *Handler) pushMessage(ctx context.Context, args pushMessageArgs) error {
-	message, err := h.Store.GetUnreadMessage(ctx, args.MessageID)
-	if err != nil {
+	message, err := h.Store.GetUnreadMessage(ctx, db.GetUnreadMessageParams{MessageID: args.MessageID, RecipientID: args.MemberID})
+	if err != nil || !categoryMessages.isEnabled(message.NotificationRecipient) {
 		return err
 	}
 	sender := access.BuildMemberSummary(args.MemberID, message.MemberSummary)
-	return h.sendPush(ctx, args.MemberID, categoryMessages, api.PushFrame{
+	return h.Push.Send(ctx, args.MemberID, api.PushFrame{
 		ID:       args.MessageID.String(),
 		Title:    sender.Name,
 		Body:     message.Text,
 		Path:     "/chat/" + sender.ID.String(),
 		ThreadID: &message.ThreadID,
 	})
-}
-
-func (h *Handler) sendPush(ctx context.Context, memberID uuid.UUID, preference category, payload api.PushFrame) error {
-	recipient, err := h.Store.GetNotificationRecipient(ctx, memberID)
-	if err != nil || !preference.isEnabled(recipient) {
-		return err
-	}
-	return h.Push.Send(ctx, memberID, payload)
 }

@@ -83,17 +83,17 @@ func TestEventForAThousandMembersReachesTheLast(t *testing.T) {
 	assert.Equal(t, requestID, receiveRequestID(socket))
 }
 
-func TestPushReachesOnlyTheChosenSession(t *testing.T) {
+func TestPushReachesOnlyTheSessionWithAToken(t *testing.T) {
 	t.Parallel()
 	app := servertest.Start(t)
 	phone := app.CreateMember("Sara Haddad")
-	phoneSessionIDs := lo.Must(app.Store.ListApprovedSessionIDs(t.Context(), []uuid.UUID{phone.ID}))
+	phone.RegisterPushToken()
 	phoneSocket, tabletSocket := phone.OpenSocket(), app.SignIn(phone.Email).OpenSocket()
 	longestText := strings.Repeat("<", 2000)
 
 	require.NoError(t, app.Store.Transact(t.Context(), func(tx *store.Tx) error {
 		frame := api.PushFrame{ID: "1", Title: longestText, Body: longestText, Path: "inbox"}
-		return realtime.PublishPush(t.Context(), tx.Queries, phone.ID, phoneSessionIDs, frame)
+		return realtime.PublishPush(t.Context(), tx.Queries, phone.ID, frame)
 	}))
 	laterRequestID := publishRequestUpdate(t, app, phone.ID)
 

@@ -39,7 +39,7 @@ type event struct {
 // PublishFrame sends a ServerFrame of at most 4,000 bytes to the members' devices, after the commit.
 func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uuid.UUID) error {
 	for chunk := range slices.Chunk(lo.Uniq(memberIDs), maxMembersPerEvent) {
-		if err := publishEvent(ctx, tx.Queries, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
+		if err := publishEvent(ctx, tx, event{MemberIDs: chunk, Frame: encodeFrame(frame)}); err != nil {
 			return err
 		}
 	}
@@ -50,9 +50,9 @@ func PublishFrame(ctx context.Context, tx *store.Tx, frame any, memberIDs ...uui
 func PublishMessage(ctx context.Context, tx *store.Tx, message api.Message, recipientID uuid.UUID) error {
 	memberIDs := []uuid.UUID{recipientID, message.SenderID}
 	if frame := encodeMessageFrame(message); len(frame) <= maxEventFrameBytes {
-		return publishEvent(ctx, tx.Queries, event{MemberIDs: memberIDs, Frame: frame})
+		return publishEvent(ctx, tx, event{MemberIDs: memberIDs, Frame: frame})
 	}
-	return publishEvent(ctx, tx.Queries, event{MemberIDs: memberIDs, MessageID: message.ID})
+	return publishEvent(ctx, tx, event{MemberIDs: memberIDs, MessageID: message.ID})
 }
 
 // PublishRequestUpdate tells the members' devices, after the commit, that a stay request changed.
@@ -71,31 +71,29 @@ func PublishThreadsChange(ctx context.Context, tx *store.Tx, memberIDs ...uuid.U
 	return PublishFrame(ctx, tx, api.ThreadsChangedFrame{Type: api.ThreadsChangedFrameTypeThreadsChanged}, memberIDs...)
 }
 
-// PublishPush sends a push frame to the given sessions of a member, and needs no transaction. It sets
-// the frame's type and shortens a long title or body.
-func PublishPush(ctx context.Context, queries *db.Queries, memberID uuid.UUID, sessionIDs []uuid.UUID, frame api.PushFrame) error {
+// PublishPush sends a push frame to the member's sessions that have a push token, and needs no
+// transaction. It sets the frame's type and shortens a long title or body.
+func PublishPush(ctx context.Context, queries *db.Queries, memberID uuid.UUID, frame api.PushFrame) error {
 	frame.Type = api.PushFrameTypePush
 	frame.Title = lo.Ellipsis(frame.Title, maxPushTextLength)
 	frame.Body = lo.Ellipsis(frame.Body, maxPushTextLength)
-	for _, sessionID := range sessionIDs {
-		err := publishEvent(ctx, queries, event{MemberIDs: []uuid.UUID{memberID}, SessionID: sessionID, Frame: encodeFrame(frame)})
-		if err != nil {
-			return err
-		}
+	payload, err := json.Marshal(event{MemberIDs: []uuid.UUID{memberID}, Frame: encodeFrame(frame)})
+	if err != nil {
+		return err
 	}
-	return nil
+	return queries.NotifyPushSessions(ctx, db.NotifyPushSessionsParams{MemberID: memberID, Payload: payload})
 }
 
 // PublishRevocation closes, after the commit, each of the member's sockets whose session no longer
 // exists, or all of them if the member is no longer approved.
 func PublishRevocation(ctx context.Context, tx *store.Tx, memberID uuid.UUID) error {
-	return publishEvent(ctx, tx.Queries, event{MemberIDs: []uuid.UUID{memberID}, IsRevocation: true})
+	return publishEvent(ctx, tx, event{MemberIDs: []uuid.UUID{memberID}, IsRevocation: true})
 }
 
-func publishEvent(ctx context.Context, queries *db.Queries, published event) error {
+func publishEvent(ctx context.Context, tx *store.Tx, published event) error {
 	payload, err := json.Marshal(published)
 	if err != nil {
 		return err
 	}
-	return queries.NotifyReplicas(ctx, string(payload))
+	return tx.NotifyReplicas(ctx, string(payload))
 }

@@ -43,12 +43,7 @@ SELECT count(*)::integer FROM visible_notifications(@viewer_id) WHERE read_at IS
 SELECT count(*)::integer FROM applicants;
 
 -- name: GetNotificationRecipient :one
-SELECT members.email, members.status,
-    coalesce(requests, true)::boolean AS requests, coalesce(messages, true)::boolean AS messages,
-    coalesce(community, true)::boolean AS community, coalesce(reviews, true)::boolean AS reviews
-FROM members
-LEFT JOIN notification_preferences ON member_id = members.id
-WHERE members.id = @member_id AND members.status <> 'deleted';
+SELECT * FROM notification_recipients WHERE id = @member_id;
 
 -- name: SaveNotificationPreferences :exec
 INSERT INTO notification_preferences (member_id, requests, messages, community, reviews)
@@ -70,10 +65,11 @@ JOIN sessions ON sessions.id = push_tokens.session_id
 WHERE sessions.member_id = @member_id;
 
 -- name: GetUnreadMessage :one
-SELECT messages.thread_id, messages.text, sqlc.embed(member_summaries)
+SELECT messages.thread_id, messages.text, sqlc.embed(member_summaries), sqlc.embed(notification_recipients)
 FROM messages
 JOIN member_summaries ON member_summaries.id = messages.sender_id
-WHERE messages.id = @id AND read_at IS NULL AND removed_at IS NULL;
+JOIN notification_recipients ON notification_recipients.id = @recipient_id::uuid
+WHERE messages.id = @message_id::uuid AND read_at IS NULL AND removed_at IS NULL;
 
 -- name: GetUnreadThread :one
 SELECT thread_members.unread_count, sender.name::text AS sender_name
