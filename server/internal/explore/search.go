@@ -42,11 +42,9 @@ func (h *Handler) ListListings(ctx context.Context, request api.ListListingsRequ
 	if err != nil {
 		return nil, err
 	}
-	listingIDs, nextCursor := pagination.BuildPage(page, rows, func(row match) (uuid.UUID, match) { return row.ID, row })
-	items, err := ListSummaries(ctx, h.Store.Queries, viewerID, listingIDs, filter.CheckIn, now)
-	if err != nil {
-		return nil, err
-	}
+	items, nextCursor := pagination.BuildPage(page, rows, func(row summaryRow) (api.ListingSummary, match) {
+		return buildSummary(viewerID, row, filter.CheckIn), match{ID: row.ID, CreatedAt: row.CreatedAt, DistanceKm: row.DistanceKm}
+	})
 
 	response := api.ListListings200JSONResponse{Items: items, NextCursor: nextCursor}
 	if len(items) == 0 && filter.Center != nil && !filter.atCenterOnly {
@@ -66,11 +64,7 @@ func ListAvailableListings(
 	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, filter Filter, limit int, now time.Time,
 ) ([]api.ListingSummary, error) {
 	rows, err := findMatches(ctx, queries, viewerID, filter, listingPage{After: beforeFirstMatch, RowLimit: limit}, now)
-	if err != nil {
-		return nil, err
-	}
-	listingIDs := lo.Map(rows, func(row match, _ int) uuid.UUID { return row.ID })
-	return ListSummaries(ctx, queries, viewerID, listingIDs, filter.CheckIn, now)
+	return buildSummaries(viewerID, rows, filter.CheckIn), err
 }
 
 func parseListFilter(params api.ListListingsParams) (Filter, error) {
@@ -86,16 +80,14 @@ func parseListFilter(params api.ListListingsParams) (Filter, error) {
 
 func findMatches(
 	ctx context.Context, queries *db.Queries, viewerID uuid.UUID, filter Filter, page listingPage, now time.Time,
-) ([]match, error) {
+) ([]summaryRow, error) {
 	if filter.Center == nil {
 		rows, err := queries.SearchListings(ctx, db.SearchListingsParams{
 			ViewerID: viewerID, Now: now,
 			CheckIn: filter.CheckIn, CheckOut: filter.CheckOut, Guests: filter.Guests,
 			AfterTime: page.After.CreatedAt, AfterID: page.After.ID, RowLimit: page.RowLimit,
 		})
-		return lo.Map(rows, func(row db.SearchListingsRow, _ int) match {
-			return match{ID: row.ID, CreatedAt: row.CreatedAt}
-		}), err
+		return lo.Map(rows, func(row db.SearchListingsRow, _ int) summaryRow { return summaryRow(row) }), err
 	}
 	rows, err := queries.SearchNearbyListings(ctx, db.SearchNearbyListingsParams{
 		ViewerID: viewerID, Now: now,
@@ -103,7 +95,5 @@ func findMatches(
 		CenterLat: filter.Center.Lat, CenterLng: filter.Center.Lng, AtCenterOnly: filter.atCenterOnly,
 		AfterDistanceKm: page.After.DistanceKm, AfterID: page.After.ID, RowLimit: page.RowLimit,
 	})
-	return lo.Map(rows, func(row db.SearchNearbyListingsRow, _ int) match {
-		return match{ID: row.ID, DistanceKm: row.DistanceKm}
-	}), err
+	return lo.Map(rows, func(row db.SearchNearbyListingsRow, _ int) summaryRow { return summaryRow(row) }), err
 }

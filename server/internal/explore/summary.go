@@ -14,6 +14,8 @@ import (
 	"porchlight/internal/listing"
 )
 
+type summaryRow = db.ListListingSummariesRow
+
 // ListSummaries returns those of listingIDs that are published and that the viewer may see, in order.
 // checkIn is the first night that the viewer searches for, if any.
 func ListSummaries(
@@ -23,20 +25,26 @@ func ListSummaries(
 		return []api.ListingSummary{}, nil
 	}
 	rows, err := queries.ListListingSummaries(ctx, db.ListListingSummariesParams{ViewerID: viewerID, ListingIds: listingIDs, Now: now})
-	return lo.Map(rows, func(row db.ListListingSummariesRow, _ int) api.ListingSummary {
-		return api.ListingSummary{
-			ID:            row.ID,
-			Title:         row.Title,
-			PhotoKey:      row.CoverPhotoKey,
-			PlaceType:     api.PlaceType(row.PlaceType),
-			Capacity:      row.Capacity,
-			City:          row.City,
-			Country:       row.Country,
-			ApproxLat:     row.ApproxLat,
-			ApproxLng:     row.ApproxLng,
-			Host:          access.BuildMemberSummary(viewerID, row.MemberSummary),
-			Rating:        listing.BuildRating(row.RatingSum, row.ReviewCount),
-			NextAvailable: listing.FindNextAvailable(listing.BuildNightRanges(row.RequestableNights), checkIn),
-		}
-	}), err
+	return buildSummaries(viewerID, rows, checkIn), err
+}
+
+func buildSummaries(viewerID uuid.UUID, rows []summaryRow, checkIn *calendar.Date) []api.ListingSummary {
+	return lo.Map(rows, func(row summaryRow, _ int) api.ListingSummary { return buildSummary(viewerID, row, checkIn) })
+}
+
+func buildSummary(viewerID uuid.UUID, row summaryRow, checkIn *calendar.Date) api.ListingSummary {
+	return api.ListingSummary{
+		ID:            row.ID,
+		Title:         row.Title,
+		PhotoKey:      row.CoverPhotoKey,
+		PlaceType:     api.PlaceType(row.PlaceType),
+		Capacity:      row.Capacity,
+		City:          row.City,
+		Country:       row.Country,
+		ApproxLat:     row.ApproxLat,
+		ApproxLng:     row.ApproxLng,
+		Host:          access.BuildMemberSummary(viewerID, row.MemberSummary),
+		Rating:        listing.BuildRating(row.RatingSum, row.ReviewCount),
+		NextAvailable: listing.FindNextAvailable(listing.BuildNightRanges(row.RequestableNights), checkIn),
+	}
 }

@@ -22,12 +22,8 @@ func (h *Handler) ListPosts(ctx context.Context, request api.ListPostsRequestObj
 	}
 	viewerID, now := access.GetViewer(ctx).ID, h.Store.Now()
 	posts, nextCursor := pagination.BuildPage(page, rows, func(row db.ListPostsRow) (api.Post, pagination.TimeKey) {
-		post := buildPost(row.Post, access.BuildMemberSummary(viewerID, row.MemberSummary), now)
-		return post, pagination.TimeKey{Time: post.CreatedAt, ID: post.ID}
+		return buildPost(viewerID, row, now), pagination.TimeKey{Time: row.Post.CreatedAt, ID: row.Post.ID}
 	})
-	if err := h.addActivity(ctx, posts); err != nil {
-		return nil, err
-	}
 	return api.ListPosts200JSONResponse{Items: posts, NextCursor: nextCursor}, nil
 }
 

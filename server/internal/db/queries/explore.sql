@@ -1,17 +1,25 @@
 -- name: SearchListings :many
-SELECT listing.id, listing.created_at
+-- This query and the next two return the same columns, so that one function converts their rows.
+SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key, listing.place_type, listing.capacity,
+    listing.city, listing.country, listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
+    listing.rating_sum, listing.review_count, requestable_nights(listing, @now::timestamptz) AS requestable_nights,
+    sqlc.embed(member_summaries), listing.created_at, 0::float8 AS distance_km
 FROM searchable_listings(
     @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
 ) AS listing
+JOIN member_summaries ON member_summaries.id = listing.host_id
 WHERE (listing.created_at, listing.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY listing.created_at DESC, listing.id DESC
 LIMIT @row_limit::integer;
 
--- The index orders by distance alone, so the inner query keeps the ties for the outer one to order by ID.
 -- name: SearchNearbyListings :many
-SELECT nearest.id, nearest.distance_km
+-- The index orders by distance alone, so the inner query keeps the ties for the outer one to order by ID.
+SELECT nearest.id, title, cover_photo_key, place_type, capacity, nearest.city, nearest.country,
+    approx_lat::float8 AS approx_lat, approx_lng::float8 AS approx_lng, rating_sum, review_count, requestable_nights,
+    sqlc.embed(member_summaries), created_at, distance_km
 FROM (
-    SELECT listing.id, listing.approx_lat, listing.approx_lng, measured.distance_km
+    SELECT listing.*, listing.photo_keys[1]::text AS cover_photo_key,
+        requestable_nights(listing, @now::timestamptz) AS requestable_nights, measured.distance_km
     FROM searchable_listings(
         @viewer_id::uuid, sqlc.narg(check_in)::date, sqlc.narg(check_out)::date, sqlc.narg(guests)::integer, @now::timestamptz
     ) AS listing
@@ -24,6 +32,7 @@ FROM (
     ORDER BY measured.distance_km
     FETCH FIRST (@row_limit::integer) ROWS WITH TIES
 ) AS nearest
+JOIN member_summaries ON member_summaries.id = nearest.host_id
 WHERE is_nearby(nearest.approx_lat, nearest.approx_lng, @center_lat::float8, @center_lng::float8)
   AND (NOT @at_center_only::boolean OR nearest.distance_km = 0)
 ORDER BY nearest.distance_km, nearest.id
@@ -32,9 +41,8 @@ LIMIT @row_limit::integer;
 -- name: ListListingSummaries :many
 SELECT listing.id, listing.title, listing.photo_keys[1]::text AS cover_photo_key, listing.place_type, listing.capacity,
     listing.city, listing.country, listing.approx_lat::float8 AS approx_lat, listing.approx_lng::float8 AS approx_lng,
-    listing.rating_sum, listing.review_count,
-    requestable_nights(listing, @now::timestamptz) AS requestable_nights,
-    sqlc.embed(member_summaries)
+    listing.rating_sum, listing.review_count, requestable_nights(listing, @now::timestamptz) AS requestable_nights,
+    sqlc.embed(member_summaries), listing.created_at, 0::float8 AS distance_km
 FROM published_listings(@viewer_id::uuid) AS listing
 JOIN member_summaries ON member_summaries.id = listing.host_id
 WHERE listing.id = ANY(@listing_ids::uuid[])
@@ -82,7 +90,7 @@ JOIN member_summaries ON member_summaries.id = listing.host_id
 JOIN hosting_preferences ON hosting_preferences.member_id = listing.host_id
 LEFT JOIN stay_requests AS open_request
     ON open_request.listing_id = listing.id AND open_request.guest_id = @viewer_id::uuid
-    AND (open_request.status = 'accepted' OR open_request.status = 'pending' AND open_request.expires_at > @now::timestamptz)
+    AND is_open_request(open_request, @now::timestamptz)
 WHERE listing.id = @listing_id::uuid AND listing.status IN ('published', 'paused')
 ORDER BY open_request.check_in
 LIMIT 1;

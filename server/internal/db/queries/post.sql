@@ -1,6 +1,7 @@
 -- name: ListPosts :many
-SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries), reply_count::integer, attendee_count::integer, is_attending::boolean
 FROM visible_posts(@viewer_id) AS posts
+CROSS JOIN post_activity(@viewer_id, posts)
 JOIN member_summaries ON member_summaries.id = posts.author_id
 WHERE posts.cancelled_at IS NULL
   AND (posts.created_at, posts.id) < (@after_time::timestamptz, @after_id::uuid)
@@ -9,8 +10,9 @@ LIMIT @row_limit::integer;
 
 -- name: ListPostsByKind :many
 -- Separate from ListPosts so that each statement keeps one cached plan, on its own index.
-SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries), reply_count::integer, attendee_count::integer, is_attending::boolean
 FROM visible_posts(@viewer_id) AS posts
+CROSS JOIN post_activity(@viewer_id, posts)
 JOIN member_summaries ON member_summaries.id = posts.author_id
 WHERE posts.cancelled_at IS NULL AND posts.kind = @kind::post_kind
   AND (posts.created_at, posts.id) < (@after_time::timestamptz, @after_id::uuid)
@@ -18,22 +20,14 @@ ORDER BY posts.created_at DESC, posts.id DESC
 LIMIT @row_limit::integer;
 
 -- name: GetVisiblePost :one
-SELECT sqlc.embed(posts), sqlc.embed(member_summaries)
+SELECT sqlc.embed(posts) FROM visible_posts(@viewer_id) AS posts WHERE posts.id = @post_id::uuid;
+
+-- name: GetPostDetail :one
+SELECT sqlc.embed(posts), sqlc.embed(member_summaries), reply_count::integer, attendee_count::integer, is_attending::boolean
 FROM visible_posts(@viewer_id) AS posts
+CROSS JOIN post_activity(@viewer_id, posts)
 JOIN member_summaries ON member_summaries.id = posts.author_id
 WHERE posts.id = @post_id::uuid;
-
--- name: ListPostActivity :many
-SELECT
-    posts.id,
-    (SELECT count(*) FROM visible_replies(@viewer_id) AS replies
-        WHERE replies.post_id = posts.id)::integer AS reply_count,
-    (SELECT count(*) FROM visible_attendees(@viewer_id) AS attendees
-        WHERE posts.kind = 'event' AND attendees.post_id = posts.id)::integer AS attendee_count,
-    EXISTS (SELECT FROM event_attendees
-        WHERE event_attendees.post_id = posts.id AND event_attendees.member_id = @viewer_id) AS attending
-FROM posts
-WHERE posts.id = ANY(@post_ids::uuid[]);
 
 -- name: FindPostIDByClientID :one
 SELECT id FROM posts WHERE author_id = @author_id AND client_id = @client_id;
