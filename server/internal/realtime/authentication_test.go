@@ -97,3 +97,15 @@ func TestSignedOutSocketGetsNoLaterMessage(t *testing.T) {
 	socket.ReceiveCloseCode()
 	assert.Empty(t, socket.ListSkippedTypes())
 }
+
+func TestSeventeenthSocketClosesTheOldest(t *testing.T) {
+	t.Parallel()
+	member := servertest.Start(t).CreateMember("Sara Haddad")
+	oldest := member.OpenSocket()
+
+	for range 16 {
+		member.OpenSocket()
+	}
+
+	assert.Equal(t, websocket.StatusTryAgainLater, oldest.ReceiveCloseCode())
+}

@@ -7,6 +7,8 @@ import (
 	"github.com/samber/lo"
 )
 
+const maxConnectionsPerMember = 16
+
 // registry indexes the authenticated connections by member. It accepts connections only while the
 // replica receives events, so none of them misses one.
 type registry struct {
@@ -38,6 +40,7 @@ func (r *registry) close() {
 }
 
 // addConnection reports whether the connection was added. If so, removeConnection must follow.
+// Beyond maxConnectionsPerMember it closes the member's oldest, which is the likeliest to be abandoned.
 func (r *registry) addConnection(c *connection) bool {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
@@ -45,6 +48,9 @@ func (r *registry) addConnection(c *connection) bool {
 		return false
 	}
 	r.connections[c.viewer.ID] = append(r.connections[c.viewer.ID], c)
+	for _, oldest := range lo.DropRight(r.connections[c.viewer.ID], maxConnectionsPerMember) {
+		oldest.close(closeReplaced)
+	}
 	r.active.Add(1)
 	return true
 }
