@@ -24,7 +24,17 @@ func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	template, err := prepareTemplate()
 	require.NoError(t, err)
+	return copyDatabase(t, template)
+}
 
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return copyDatabase(t, "template1")
+}
+
+func copyDatabase(t testing.TB, template string) string {
+	t.Helper()
 	var name, databaseURL string
 	require.NoError(t, withCluster(func(ctx context.Context, cluster *devdb.Cluster) error {
 		name = cluster.DatabaseName + "_test_" + strings.ToLower(rand.Text()[:10])
