@@ -168,7 +168,10 @@ paths:
       operationId: listRosterEntries
       tags: [admission]
       parameters:
-        - {name: q, in: query, schema: {type: string, maxLength: 254}}
+        - name: q
+          in: query
+          description: Each word must begin a word of the name, email address, organization or cohort.
+          schema: {type: string, maxLength: 254}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1084,7 +1087,9 @@ paths:
     get:
       operationId: listManagedMembers
       tags: [moderation]
-      description: Searches names and email addresses, in every status and regardless of blocks.
+      description: |
+        Lists members in every status, regardless of blocks. Each word of `q` must begin a word of the name or
+        the email address.
       parameters:
         - {name: q, in: query, schema: {$ref: '#/components/schemas/MemberSearchText'}}
         - {name: status, in: query, schema: {$ref: '#/components/schemas/MemberStatus'}}
@@ -3729,7 +3734,7 @@ components:
         | 4403 | The member is not approved | Reloads the member's status |
         | 1008 | The first frame was not `authenticate` | Has a bug |
         | 1009 | A frame was too large | Has a bug |
-        | 1013 | The replica is stopping or lost its database, or the client read too slowly | Reconnects |
+        | 1013 | The replica is stopping or lost its database, the client read too slowly, or the member has 16 newer sockets on the replica | Reconnects |
       oneOf:
         - $ref: '#/components/schemas/AuthenticateFrame'
         - $ref: '#/components/schemas/PingFrame'

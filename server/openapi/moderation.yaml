@@ -123,7 +123,9 @@ paths:
     get:
       operationId: listManagedMembers
       tags: [moderation]
-      description: Searches names and email addresses, in every status and regardless of blocks.
+      description: |
+        Lists members in every status, regardless of blocks. Each word of `q` must begin a word of the name or
+        the email address.
       parameters:
         - { name: q, in: query, schema: { $ref: '#/components/schemas/MemberSearchText' } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/MemberStatus' } }

@@ -14,7 +14,7 @@ components:
         | 4403 | The member is not approved | Reloads the member's status |
         | 1008 | The first frame was not `authenticate` | Has a bug |
         | 1009 | A frame was too large | Has a bug |
-        | 1013 | The replica is stopping or lost its database, or the client read too slowly | Reconnects |
+        | 1013 | The replica is stopping or lost its database, the client read too slowly, or the member has 16 newer sockets on the replica | Reconnects |
       oneOf:
         - $ref: '#/components/schemas/AuthenticateFrame'
         - $ref: '#/components/schemas/PingFrame'
