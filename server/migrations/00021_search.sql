@@ -9,7 +9,7 @@ CREATE TYPE search_scope AS ENUM ('directory', 'managed_members', 'roster');
 
 -- An inverted index of every list that can be searched. A term's records are stored in the list's
 -- order, so a page stops at its last row however common the term is; a GIN index must sort every match.
--- A record's terms are the empty string, its tags, and the terms of its words' prefixes.
+-- A record's terms are the empty string, its tags, and prefixes of its words.
 CREATE TABLE search_terms (
     scope search_scope NOT NULL,
     term text COLLATE "C" NOT NULL,
@@ -22,45 +22,31 @@ CREATE TABLE search_terms (
 
 CREATE INDEX search_terms_record_idx ON search_terms (record_id, scope);
 
--- The term under which a prefix is indexed. Leaving out the other lengths keeps the index small.
-CREATE FUNCTION build_search_term(prefix text) RETURNS text
+-- The term under which a word's records are found: its first 1, 2, 3 or 6 characters. Leaving out
+-- the other lengths keeps the index small.
+CREATE FUNCTION build_search_term(word text) RETURNS text
 LANGUAGE sql IMMUTABLE AS $$
-    SELECT left(prefix, CASE WHEN length(prefix) >= 6 THEN 6 ELSE 3 END)
+    SELECT left(word, CASE WHEN length(word) >= 6 THEN 6 ELSE 3 END)
 $$;
 
 -- A tag filters by the exact value of a field. No word starts with a hyphen, so typed text matches no tag.
 CREATE FUNCTION build_search_tag(field text, value text) RETURNS text
 LANGUAGE sql IMMUTABLE AS $$ SELECT '-' || left(md5(field || nullif(value, '')), 12) $$;
 
--- Replaces a record's terms. A NULL search_text removes the record, and a NULL tag is ignored.
--- +goose StatementBegin
-CREATE FUNCTION index_record(target_scope search_scope, target_id uuid, sort_text text, search_text text, VARIADIC tags text[])
-RETURNS void
-LANGUAGE plpgsql AS $$
-DECLARE
-    word_list text[] := ARRAY(SELECT DISTINCT word FROM split_search_words(search_text) AS word ORDER BY word);
-    -- The two length limits keep a row within a B-tree's 2,704 bytes.
-    new_sort_key bytea := convert_to(left(normalize_search_text(sort_text), 80), 'UTF8');
-    new_words bytea := substr(convert_to(' ' || array_to_string(tags || word_list, ' '), 'UTF8'), 1, 2200);
-BEGIN
-    PERFORM FROM search_terms
-    WHERE (scope, term, sort_key, record_id) = (target_scope, '', new_sort_key, target_id) AND words = new_words;
-    IF FOUND AND search_text IS NOT NULL THEN
-        RETURN;
-    END IF;
-
-    DELETE FROM search_terms WHERE record_id = target_id AND scope = target_scope;
-    INSERT INTO search_terms (scope, term, sort_key, record_id, words)
-    SELECT target_scope, terms.term, new_sort_key, target_id, new_words
+-- A record's rows. A NULL tag is ignored. The two length limits keep a row within a B-tree's 2,704 bytes.
+CREATE FUNCTION build_search_rows(scope search_scope, record_id uuid, sort_text text, search_text text, tags text[])
+RETURNS SETOF search_terms
+LANGUAGE sql STABLE AS $$
+    WITH words AS MATERIALIZED (SELECT DISTINCT word FROM split_search_words(search_text) AS word)
+    SELECT scope, term, (SELECT convert_to(left(normalize_search_text(sort_text), 80), 'UTF8')), record_id,
+        (SELECT substr(convert_to(' ' || array_to_string(tags || array_agg(word), ' '), 'UTF8'), 1, 2200) FROM words)
     FROM (
         SELECT unnest(array_append(tags, ''))
         UNION
-        SELECT build_search_term(left(word, prefix_length)) FROM unnest(word_list) AS word, generate_series(1, 6) AS prefix_length
+        SELECT unnest(ARRAY[left(word, 1), left(word, 2), left(word, 3), build_search_term(word)]) FROM words
     ) AS terms (term)
-    WHERE terms.term IS NOT NULL AND search_text IS NOT NULL;
-END
+    WHERE term IS NOT NULL
 $$;
--- +goose StatementEnd
 
 -- The records after a key that have every tag, and a word that starts with each word of search_text.
 -- It reads the records of the rarest term, which it finds by counting up to 100 records of each.
@@ -90,36 +76,33 @@ LANGUAGE sql STABLE AS $$
 $$;
 
 -- The directory leaves out the fields that a member hides. Admins search the members who have applied.
--- +goose StatementBegin
-CREATE FUNCTION index_member(member members) RETURNS void
-LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM index_record('directory', member.id, member.name,
-        CASE WHEN is_in_directory(member) THEN concat_ws(' ',
+CREATE FUNCTION build_member_search_rows(member members) RETURNS SETOF search_terms
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM build_search_rows('directory', member.id, member.name,
+        concat_ws(' ',
             member.name,
             CASE WHEN member.show_organization THEN member.organization END,
-            CASE WHEN member.show_location THEN member.city || ' ' || member.country END)
-        END,
-        build_search_tag('cohort', member.cohort));
-    PERFORM index_record('managed_members', member.id, member.name,
-        CASE WHEN member.status <> 'deleted' AND (member.status <> 'pending' OR member.applied_at IS NOT NULL)
-            THEN member.name || ' ' || member.email
-        END,
-        build_search_tag('status', member.status::text), build_search_tag('role', member.role::text));
-END
+            CASE WHEN member.show_location THEN member.city || ' ' || member.country END),
+        ARRAY[build_search_tag('cohort', member.cohort)])
+    WHERE is_in_directory(member)
+    UNION ALL
+    SELECT * FROM build_search_rows('managed_members', member.id, member.name, member.name || ' ' || member.email,
+        ARRAY[build_search_tag('status', member.status::text), build_search_tag('role', member.role::text)])
+    WHERE member.status <> 'deleted' AND (member.status <> 'pending' OR member.applied_at IS NOT NULL)
 $$;
 
-CREATE FUNCTION index_roster_entry(entry roster_entries) RETURNS void
-LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM index_record('roster', entry.id, entry.email, concat_ws(' ', entry.name, entry.email, entry.organization, entry.cohort), NULL);
-END
+CREATE FUNCTION build_roster_search_rows(entry roster_entries) RETURNS SETOF search_terms
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM build_search_rows(
+        'roster', entry.id, entry.email, concat_ws(' ', entry.name, entry.email, entry.organization, entry.cohort), '{}')
 $$;
 
+-- +goose StatementBegin
 CREATE FUNCTION refresh_member_terms() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-    PERFORM index_member(NEW);
+    DELETE FROM search_terms WHERE record_id = NEW.id;
+    INSERT INTO search_terms SELECT * FROM build_member_search_rows(NEW);
     RETURN NULL;
 END
 $$;
@@ -130,22 +113,31 @@ BEGIN
     IF TG_OP = 'DELETE' THEN
         DELETE FROM search_terms WHERE record_id = OLD.id;
     ELSE
-        PERFORM index_roster_entry(NEW);
+        INSERT INTO search_terms SELECT built.* FROM new_entries, build_roster_search_rows(new_entries) AS built;
     END IF;
     RETURN NULL;
 END
 $$;
 -- +goose StatementEnd
 
-CREATE TRIGGER members_refresh_terms
-AFTER INSERT OR UPDATE OF
-    email, status, role, name, organization, cohort, city, country, show_location, show_organization, directory_visible, applied_at
-ON members
+CREATE TRIGGER members_index_inserted AFTER INSERT ON members
 FOR EACH ROW EXECUTE FUNCTION refresh_member_terms();
 
-CREATE TRIGGER roster_entries_refresh_terms
-AFTER INSERT OR DELETE OR UPDATE OF email, name, organization, cohort ON roster_entries
+CREATE TRIGGER members_index_updated AFTER UPDATE ON members
+FOR EACH ROW
+WHEN ((OLD.email, OLD.status, OLD.role, OLD.name, OLD.organization, OLD.cohort, OLD.city, OLD.country,
+       OLD.show_location, OLD.show_organization, OLD.directory_visible, OLD.applied_at)
+    IS DISTINCT FROM
+      (NEW.email, NEW.status, NEW.role, NEW.name, NEW.organization, NEW.cohort, NEW.city, NEW.country,
+       NEW.show_location, NEW.show_organization, NEW.directory_visible, NEW.applied_at))
+EXECUTE FUNCTION refresh_member_terms();
+
+-- Of an entry, only claimed_by is ever updated.
+CREATE TRIGGER roster_entries_index_inserted AFTER INSERT ON roster_entries
+REFERENCING NEW TABLE AS new_entries EXECUTE FUNCTION refresh_roster_terms();
+
+CREATE TRIGGER roster_entries_index_deleted AFTER DELETE ON roster_entries
 FOR EACH ROW EXECUTE FUNCTION refresh_roster_terms();
 
-SELECT index_member(members) FROM members;
-SELECT index_roster_entry(roster_entries) FROM roster_entries;
+INSERT INTO search_terms SELECT built.* FROM members, build_member_search_rows(members) AS built;
+INSERT INTO search_terms SELECT built.* FROM roster_entries, build_roster_search_rows(roster_entries) AS built;
