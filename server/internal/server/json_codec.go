@@ -1,17 +1,24 @@
 package server
 
 import (
-	"github.com/goccy/go-json"
+	"encoding/json"
+	"io"
+
+	fastjson "github.com/goccy/go-json"
 	"github.com/oapi-codegen/runtime"
 )
 
-// jsonCodec encodes responses in less than half the time of encoding/json, which still decodes requests.
+// jsonCodec encodes response bodies in less than half the time of encoding/json, which does the rest.
 type jsonCodec struct {
 	runtime.StdJSONCodec
 }
 
-func (jsonCodec) Marshal(value any) ([]byte, error) {
-	return json.Marshal(value)
+func (jsonCodec) MarshalWrite(w io.Writer, value any) error {
+	return fastjson.NewEncoder(w).Encode(value)
+}
+
+func (jsonCodec) UnmarshalRead(r io.Reader, target any) error {
+	return json.NewDecoder(r).Decode(target)
 }
 
 // The codec is process-wide and must be set before any request.
