@@ -77,6 +77,12 @@ func TestUpgradeFromVersion20(t *testing.T) {
 
 		assert.Equal(t, expected, lo.Must(database.GetDirectorySummary(t.Context(), inesID)))
 	})
+	t.Run("stores a member's totals", func(t *testing.T) {
+		profile := lo.Must(database.GetMemberProfile(t.Context(), db.GetMemberProfileParams{ViewerID: inesID, MemberID: inesID}))
+
+		assert.True(t, profile.IsHosting)
+		assert.Equal(t, []int{1, 4, 1}, []int{profile.StaysHosted, profile.RatingSum, profile.ReviewCount})
+	})
 	t.Run("counts the roster", func(t *testing.T) {
 		assert.Equal(t, db.GetRosterTotalsRow{EntryCount: 2, ClaimedCount: 1}, lo.Must(database.GetRosterTotals(t.Context())))
 	})

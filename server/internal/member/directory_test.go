@@ -205,3 +205,13 @@ func TestDirectoryOmits(t *testing.T) {
 		})
 	}
 }
+
+func TestDeletingTheLastListingEndsHosting(t *testing.T) {
+	t.Parallel()
+	host := servertest.Start(t).CreateMember("Inês Carvalho")
+	published := host.PublishListing()
+
+	host.Delete("/listings/" + published.ID.String()).RequireSuccess()
+
+	assert.Empty(t, listNames(host, "hosting=true"))
+}

@@ -30,7 +30,7 @@ type Tx struct {
 // Transact runs work in a transaction, and commits it if work returns nil. Inside work, query
 // through tx only: a query on the Store waits for a second connection and can exhaust the pool.
 //
-// Foreign key cascades lock rows outside the lock order, so work runs again if PostgreSQL aborts it
+// Cascades and triggers lock rows outside the lock order, so work runs again if PostgreSQL aborts it
 // to end a deadlock. Its effects outside tx must be safe to repeat.
 func (s *Store) Transact(ctx context.Context, work func(tx *Tx) error) error {
 	for attemptCount := 1; ; attemptCount++ {

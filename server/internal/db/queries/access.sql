@@ -8,7 +8,7 @@ SELECT * FROM members WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE
 -- name: GetVisibleMemberSummary :one
 SELECT sqlc.embed(member_summaries)
 FROM visible_members(@viewer_id) AS visible
-JOIN member_summaries ON member_summaries.id = visible.id
+CROSS JOIN summarize_member(visible) AS member_summaries
 WHERE visible.id = @member_id::uuid;
 
 -- name: CreateAuditEntry :exec

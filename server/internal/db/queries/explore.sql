@@ -79,14 +79,13 @@ SELECT listing.id, listing.status, listing.title, listing.description, listing.r
     listing.rating_sum, listing.review_count, listing.accepting_guests, listing.max_nights,
     requestable_nights(listing, @now::timestamptz) AS requestable_nights,
     earliest_check_in(listing, @now::timestamptz) AS earliest_check_in,
-    hosting_preferences.note AS host_note,
-    (SELECT count(*) FROM stay_requests AS hosted
-     WHERE hosted.host_id = listing.host_id AND hosted.status = 'completed')::integer AS stays_hosted,
+    hosting_preferences.note AS host_note, host.stays_hosted,
     open_request.id AS request_id, open_request.status AS request_status,
     open_request.check_in AS request_check_in, open_request.check_out AS request_check_out,
     sqlc.embed(member_summaries)
 FROM visible_listings(@viewer_id::uuid) AS listing
-JOIN member_summaries ON member_summaries.id = listing.host_id
+JOIN members AS host ON host.id = listing.host_id
+CROSS JOIN summarize_member(host) AS member_summaries
 JOIN hosting_preferences ON hosting_preferences.member_id = listing.host_id
 LEFT JOIN stay_requests AS open_request
     ON open_request.listing_id = listing.id AND open_request.guest_id = @viewer_id::uuid

@@ -1,22 +1,15 @@
 -- name: FindOrCreateMember :one
--- The no-op update locks and returns an existing row. Its column does not fire the directory's trigger.
+-- The no-op update locks and returns an existing row.
 INSERT INTO members (email, created_at) VALUES (@email::text, @now)
 ON CONFLICT (email) DO UPDATE SET created_at = members.created_at
 RETURNING *;
 
 -- name: GetMemberProfile :one
 SELECT sqlc.embed(member_summaries), member.bio, member.cohort, member.linkedin_url, member.created_at,
-    EXISTS (SELECT FROM active_hosts WHERE active_hosts.member_id = member.id) AS is_hosting,
-    ARRAY(SELECT id FROM listings WHERE host_id = member.id AND listings.status = 'published')::uuid[] AS listing_ids,
-    (SELECT count(*) FROM stay_requests AS hosted
-     WHERE hosted.host_id = member.id AND hosted.status = 'completed')::integer AS stays_hosted,
-    totals.rating_sum, totals.review_count
+    (member.active_listing_count > 0)::boolean AS is_hosting, member.stays_hosted, member.rating_sum, member.review_count,
+    ARRAY(SELECT id FROM listings WHERE host_id = member.id AND listings.status = 'published')::uuid[] AS listing_ids
 FROM visible_members(@viewer_id::uuid) AS member
-JOIN member_summaries ON member_summaries.id = member.id
-CROSS JOIN (
-    SELECT coalesce(sum(rating), 0)::integer AS rating_sum, count(*)::integer AS review_count
-    FROM reviews WHERE subject_id = @member_id::uuid AND removed_at IS NULL
-) AS totals
+CROSS JOIN summarize_member(member) AS member_summaries
 WHERE member.id = @member_id::uuid;
 
 -- name: UpdateProfile :one
