@@ -168,10 +168,7 @@ paths:
       operationId: listRosterEntries
       tags: [admission]
       parameters:
-        - name: q
-          in: query
-          description: Each word must begin a word of the name, email address, organization or cohort.
-          schema: {type: string, maxLength: 254}
+        - {name: q, in: query, schema: {type: string, maxLength: 254}}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1089,7 +1086,7 @@ paths:
       tags: [moderation]
       description: |
         Lists members in every status, regardless of blocks. Each word of `q` must begin a word of the name or
-        the email address.
+        the email address. Text before an `@` must be the address's whole local part.
       parameters:
         - {name: q, in: query, schema: {$ref: '#/components/schemas/MemberSearchText'}}
         - {name: status, in: query, schema: {$ref: '#/components/schemas/MemberStatus'}}

@@ -1,28 +1,27 @@
 -- +goose Up
 DROP TRIGGER members_refresh_directory_terms ON members;
-DROP FUNCTION refresh_directory_terms, list_search_terms, build_cohort_term, build_search_pattern;
+DROP FUNCTION refresh_directory_terms, list_search_terms, build_cohort_term;
 DROP TABLE directory_terms;
 DROP INDEX members_name_idx, members_search_idx;
-ALTER TABLE roster_entries DROP COLUMN search_text;
 
-CREATE TYPE search_scope AS ENUM ('directory', 'managed_members', 'roster');
+CREATE TYPE search_scope AS ENUM ('directory', 'managed_members');
 
--- An inverted index of every list that can be searched. A term's records are stored in the list's
+-- An inverted index of the two lists of members. A term's members are stored in the list's
 -- order, so a page stops at its last row however common the term is; a GIN index must sort every match.
--- A record's terms are the empty string, its tags, and prefixes of its words.
+-- A member's terms are the empty string, its tags, and prefixes of its words.
 CREATE TABLE search_terms (
     scope search_scope NOT NULL,
     term text COLLATE "C" NOT NULL,
     sort_key bytea NOT NULL,
-    record_id uuid NOT NULL,
-    -- The record's tags and words, each after a space.
+    member_id uuid NOT NULL,
+    -- The member's tags and words, each after a space.
     words bytea NOT NULL,
-    PRIMARY KEY (scope, term, sort_key, record_id) INCLUDE (words)
+    PRIMARY KEY (scope, term, sort_key, member_id) INCLUDE (words)
 );
 
-CREATE INDEX search_terms_record_idx ON search_terms (record_id, scope);
+CREATE INDEX search_terms_member_idx ON search_terms (member_id);
 
--- The term under which a word's records are found: its first 1, 2, 3 or 6 characters. Leaving out
+-- The term under which a word's members are found: its first 1, 2, 3 or 6 characters. Leaving out
 -- the other lengths keeps the index small.
 CREATE FUNCTION build_search_term(word text) RETURNS text
 LANGUAGE sql IMMUTABLE AS $$
@@ -33,12 +32,12 @@ $$;
 CREATE FUNCTION build_search_tag(field text, value text) RETURNS text
 LANGUAGE sql IMMUTABLE AS $$ SELECT '-' || left(md5(field || nullif(value, '')), 12) $$;
 
--- A record's rows. A NULL tag is ignored. The two length limits keep a row within a B-tree's 2,704 bytes.
-CREATE FUNCTION build_search_rows(scope search_scope, record_id uuid, sort_text text, search_text text, tags text[])
+-- A member's rows. A NULL tag is ignored. The two length limits keep a row within a B-tree's 2,704 bytes.
+CREATE FUNCTION build_search_rows(scope search_scope, member_id uuid, sort_text text, search_text text, tags text[])
 RETURNS SETOF search_terms
 LANGUAGE sql STABLE AS $$
     WITH words AS MATERIALIZED (SELECT DISTINCT word FROM split_search_words(search_text) AS word)
-    SELECT scope, term, (SELECT convert_to(left(normalize_search_text(sort_text), 80), 'UTF8')), record_id,
+    SELECT scope, term, (SELECT convert_to(left(normalize_search_text(sort_text), 80), 'UTF8')), member_id,
         (SELECT substr(convert_to(' ' || array_to_string(tags || array_agg(word), ' '), 'UTF8'), 1, 2200) FROM words)
     FROM (
         SELECT unnest(array_append(tags, ''))
@@ -48,9 +47,9 @@ LANGUAGE sql STABLE AS $$
     WHERE term IS NOT NULL
 $$;
 
--- The records after a key that have every tag, and a word that starts with each word of search_text.
--- It reads the records of the rarest term, which it finds by counting up to 100 records of each.
-CREATE FUNCTION search_records(target_scope search_scope, search_text text, tags text[], after_sort_key bytea, after_id uuid)
+-- The members after a key that have every tag, and a word that starts with each word of search_text.
+-- It reads the members of the rarest term, which it finds by counting up to 100 members of each.
+CREATE FUNCTION search_members(target_scope search_scope, search_text text, tags text[], after_sort_key bytea, after_id uuid)
 RETURNS SETOF search_terms
 LANGUAGE sql STABLE AS $$
     WITH required (word, term) AS MATERIALIZED (
@@ -70,9 +69,9 @@ LANGUAGE sql STABLE AS $$
               END,
               length(required.term) DESC
           LIMIT 1), '')
-      AND (sort_key, record_id) > (after_sort_key, after_id)
+      AND (sort_key, member_id) > (after_sort_key, after_id)
       AND words LIKE ALL (ARRAY(SELECT convert_to('% ' || regexp_replace(word, '[\\%_]', '\\\&') || '%', 'UTF8') FROM required))
-    ORDER BY sort_key, record_id
+    ORDER BY sort_key, member_id
 $$;
 
 -- The directory leaves out the fields that a member hides. Admins search the members who have applied.
@@ -87,34 +86,19 @@ LANGUAGE sql STABLE AS $$
     WHERE is_in_directory(member)
     UNION ALL
     SELECT * FROM build_search_rows('managed_members', member.id, member.name, member.name || ' ' || member.email,
-        ARRAY[build_search_tag('status', member.status::text), build_search_tag('role', member.role::text)])
+        ARRAY[
+            build_search_tag('status', member.status::text),
+            build_search_tag('role', member.role::text),
+            build_search_tag('local part', split_part(member.email, '@', 1))])
     WHERE member.status <> 'deleted' AND (member.status <> 'pending' OR member.applied_at IS NOT NULL)
-$$;
-
-CREATE FUNCTION build_roster_search_rows(entry roster_entries) RETURNS SETOF search_terms
-LANGUAGE sql STABLE AS $$
-    SELECT * FROM build_search_rows(
-        'roster', entry.id, entry.email, concat_ws(' ', entry.name, entry.email, entry.organization, entry.cohort), '{}')
 $$;
 
 -- +goose StatementBegin
 CREATE FUNCTION refresh_member_terms() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-    DELETE FROM search_terms WHERE record_id = NEW.id;
+    DELETE FROM search_terms WHERE member_id = NEW.id;
     INSERT INTO search_terms SELECT * FROM build_member_search_rows(NEW);
-    RETURN NULL;
-END
-$$;
-
-CREATE FUNCTION refresh_roster_terms() RETURNS trigger
-LANGUAGE plpgsql AS $$
-BEGIN
-    IF TG_OP = 'DELETE' THEN
-        DELETE FROM search_terms WHERE record_id = OLD.id;
-    ELSE
-        INSERT INTO search_terms SELECT built.* FROM new_entries, build_roster_search_rows(new_entries) AS built;
-    END IF;
     RETURN NULL;
 END
 $$;
@@ -132,12 +116,4 @@ WHEN ((OLD.email, OLD.status, OLD.role, OLD.name, OLD.organization, OLD.cohort, 
        NEW.show_location, NEW.show_organization, NEW.directory_visible, NEW.applied_at))
 EXECUTE FUNCTION refresh_member_terms();
 
--- Of an entry, only claimed_by is ever updated.
-CREATE TRIGGER roster_entries_index_inserted AFTER INSERT ON roster_entries
-REFERENCING NEW TABLE AS new_entries EXECUTE FUNCTION refresh_roster_terms();
-
-CREATE TRIGGER roster_entries_index_deleted AFTER DELETE ON roster_entries
-FOR EACH ROW EXECUTE FUNCTION refresh_roster_terms();
-
 INSERT INTO search_terms SELECT built.* FROM members, build_member_search_rows(members) AS built;
-INSERT INTO search_terms SELECT built.* FROM roster_entries, build_roster_search_rows(roster_entries) AS built;

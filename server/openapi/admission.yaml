@@ -77,10 +77,7 @@ paths:
       operationId: listRosterEntries
       tags: [admission]
       parameters:
-        - name: q
-          in: query
-          description: Each word must begin a word of the name, email address, organization or cohort.
-          schema: { type: string, maxLength: 254 }
+        - { name: q, in: query, schema: { type: string, maxLength: 254 } }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:

@@ -125,7 +125,7 @@ paths:
       tags: [moderation]
       description: |
         Lists members in every status, regardless of blocks. Each word of `q` must begin a word of the name or
-        the email address.
+        the email address. Text before an `@` must be the address's whole local part.
       parameters:
         - { name: q, in: query, schema: { $ref: '#/components/schemas/MemberSearchText' } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/MemberStatus' } }

@@ -14,25 +14,24 @@ import (
 )
 
 func (h *Handler) ListRosterEntries(ctx context.Context, request api.ListRosterEntriesRequestObject) (api.ListRosterEntriesResponseObject, error) {
-	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, pagination.FirstSearchKey)
+	page, err := pagination.ParsePage(request.Params.Cursor, request.Params.Limit, "")
 	if err != nil {
 		return nil, err
 	}
-	searchText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
-	rows, err := h.Store.SearchRosterEntries(ctx, db.SearchRosterEntriesParams{
-		SearchText:   searchText,
-		AfterSortKey: page.After.SortKey,
-		AfterID:      page.After.ID,
-		RowLimit:     page.RowLimit,
+	queryText := strings.TrimSpace(lo.FromPtr(request.Params.Q))
+	rows, err := store.QueryWithCustomPlan(ctx, h.Store, (*db.Queries).SearchRosterEntries, db.SearchRosterEntriesParams{
+		QueryText:  queryText,
+		AfterEmail: page.After,
+		RowLimit:   page.RowLimit,
 	})
 	if err != nil {
 		return nil, err
 	}
 	var response api.ListRosterEntries200JSONResponse
-	response.Items, response.NextCursor = pagination.BuildPage(page, rows, func(row db.SearchRosterEntriesRow) (api.RosterEntry, pagination.SearchKey) {
-		return buildRosterEntry(row.RosterEntry), pagination.SearchKey{SortKey: row.SortKey, ID: row.RosterEntry.ID}
+	response.Items, response.NextCursor = pagination.BuildPage(page, rows, func(row db.RosterEntry) (api.RosterEntry, string) {
+		return buildRosterEntry(row), row.Email
 	})
-	if searchText != "" || lo.FromPtr(request.Params.Cursor) != "" {
+	if queryText != "" || page.After != "" {
 		return response, nil
 	}
 	totals, err := h.Store.GetRosterTotals(ctx)

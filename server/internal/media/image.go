@@ -8,6 +8,7 @@ import (
 	"image/color"
 	"io"
 	"net/http"
+	"slices"
 
 	"github.com/kovidgoyal/imaging"
 	"github.com/kovidgoyal/imaging/prism/meta/pngmeta"
@@ -69,7 +70,7 @@ func transcodePhoto(ctx context.Context, file io.ReaderAt) (encodedPhoto, error)
 	photo := encodedPhoto{}
 	for _, variant := range variants {
 		decoded = imaging.Fit(decoded, variant.longEdge, variant.longEdge, imaging.CatmullRom)
-		if photo[variant.size], err = encodeJPEG(decoded, variant.targetBytes); err != nil {
+		if photo[variant.size], err = encodeWithinTarget(decoded, variant.targetBytes); err != nil {
 			return nil, err
 		}
 	}
@@ -115,21 +116,24 @@ func newFileReader(file io.ReaderAt) io.Reader {
 	return io.NewSectionReader(file, 0, maxFileBytes)
 }
 
-// encodeJPEG uses the highest of jpegQualities that fits targetBytes. If none does, it scales the image down.
-func encodeJPEG(source image.Image, targetBytes int) ([]byte, error) {
-	var encoded bytes.Buffer
-	for qualities := jpegQualities; ; {
-		encoded.Reset()
-		err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(qualities[0]))
-		if err != nil || encoded.Len() <= targetBytes {
-			return encoded.Bytes(), err
+// encodeWithinTarget uses the highest of jpegQualities that fits targetBytes. If none does, it scales the image down.
+func encodeWithinTarget(source image.Image, targetBytes int) ([]byte, error) {
+	for _, quality := range jpegQualities {
+		if encoded, err := encodeJPEG(source, quality); err != nil || len(encoded) <= targetBytes {
+			return encoded, err
 		}
-		if len(qualities) > 1 {
-			qualities = qualities[1:]
-			continue
-		}
-		size := source.Bounds().Size()
-		longEdge := max(size.X, size.Y) * 7 / 8
-		source = imaging.Fit(source, longEdge, longEdge, imaging.CatmullRom)
 	}
+	for {
+		longEdge := max(source.Bounds().Dx(), source.Bounds().Dy()) * 7 / 8
+		source = imaging.Fit(source, longEdge, longEdge, imaging.CatmullRom)
+		if encoded, err := encodeJPEG(source, slices.Min(jpegQualities)); err != nil || len(encoded) <= targetBytes {
+			return encoded, err
+		}
+	}
+}
+
+func encodeJPEG(source image.Image, quality int) ([]byte, error) {
+	var encoded bytes.Buffer
+	err := imaging.Encode(&encoded, source, imaging.JPEG, imaging.JPEGQuality(quality))
+	return encoded.Bytes(), err
 }

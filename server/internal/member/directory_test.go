@@ -102,6 +102,16 @@ func TestDirectorySearch(t *testing.T) {
 	}
 }
 
+func TestLongestProfileIsFoundByItsLastWord(t *testing.T) {
+	t.Parallel()
+	member := servertest.Start(t).CreateMember("Priya Shah")
+	ideographs := lo.Times(200, func(index int) rune { return '一' + rune(index) })
+
+	member.UpdateProfile(servertest.WithOrganization(string(ideographs[80:])), func(input *api.ProfileInput) { input.Name = string(ideographs[:80]) })
+
+	assert.Len(t, searchNames(member, string(ideographs[199])), 1)
+}
+
 func TestSearchFollowsARename(t *testing.T) {
 	t.Parallel()
 	member := servertest.Start(t).CreateMember("Priya Shah")

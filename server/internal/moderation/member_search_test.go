@@ -66,6 +66,15 @@ func TestMemberSearchShowsTheSuspensionReason(t *testing.T) {
 	assert.Equal(t, new("Asked guests to pay."), searchMembers(f.admin, "status=suspended").Items[0].SuspensionReason)
 }
 
+func TestSearchForAnAddressOmitsSimilarAddresses(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.author.ChangeEmail("yuki@example.net")
+	f.reporter.ChangeEmail("yuki.sato@example.net")
+
+	assert.Equal(t, []string{"Marcus Doyle"}, listNames(searchMembers(f.admin, "q=Yuki%40exam")))
+}
+
 func TestMemberSearchFollowsAnEmailChange(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -27,7 +27,7 @@ var (
 	OldestFirst = TimeKey{}
 )
 
-// SearchKey is the sort key of a list that the SQL function search_records orders.
+// SearchKey is the sort key of a list that the SQL function search_members orders.
 type SearchKey struct {
 	SortKey []byte
 	ID      uuid.UUID

@@ -13,6 +13,8 @@ type jsonCodec struct {
 	runtime.StdJSONCodec
 }
 
+var _ runtime.StreamingJSONCodec = jsonCodec{}
+
 func (jsonCodec) MarshalWrite(w io.Writer, value any) error {
 	return fastjson.NewEncoder(w).Encode(value)
 }

@@ -1,13 +1,13 @@
 -- name: SearchDirectory :many
 SELECT entry.sort_key, sqlc.embed(member_summaries), (members.active_listing_count > 0)::boolean AS is_hosting
-FROM search_records(
+FROM search_members(
     'directory', @search_text::text, ARRAY[build_search_tag('cohort', @cohort::text)], @after_sort_key::bytea, @after_id::uuid
 ) AS entry
-JOIN members ON members.id = entry.record_id
+JOIN members ON members.id = entry.member_id
 CROSS JOIN summarize_member(members) AS member_summaries
-WHERE entry.record_id NOT IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid))
+WHERE entry.member_id NOT IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid))
   AND (NOT @hosting_only::boolean OR members.active_listing_count > 0)
-ORDER BY entry.sort_key, entry.record_id
+ORDER BY entry.sort_key, entry.member_id
 LIMIT @row_limit::integer;
 
 -- name: GetDirectorySummary :one

@@ -5,17 +5,21 @@ SELECT pg_advisory_xact_lock(hashtext('admin_actions'));
 SELECT EXISTS (SELECT FROM members WHERE status = 'approved' AND id <> @member_id);
 
 -- name: SearchManagedMembers :many
+-- Text before an @ must be the whole local part, so that an address does not also find its namesakes.
 SELECT entry.sort_key, members.id, members.name, members.email, members.photo_key, members.status, members.role,
     members.created_at, suspensions.reason AS suspension_reason,
     (members.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS is_blocked
-FROM search_records(
+FROM search_members(
     'managed_members', @search_text::text,
-    ARRAY[build_search_tag('status', @status::text), build_search_tag('role', @role::text)],
+    ARRAY[
+        build_search_tag('status', @status::text),
+        build_search_tag('role', @role::text),
+        build_search_tag('local part', substring(lower(@search_text::text), '([^[:space:]<@]+)@'))],
     @after_sort_key::bytea, @after_id::uuid
 ) AS entry
-JOIN members ON members.id = entry.record_id
+JOIN members ON members.id = entry.member_id
 LEFT JOIN suspensions ON suspensions.member_id = members.id AND members.status = 'suspended'
-ORDER BY entry.sort_key, entry.record_id
+ORDER BY entry.sort_key, entry.member_id
 LIMIT @row_limit::integer;
 
 -- name: SetMemberRole :exec

@@ -1,8 +1,8 @@
 -- name: SearchRosterEntries :many
-SELECT entry.sort_key, sqlc.embed(roster_entries)
-FROM search_records('roster', @search_text::text, '{}', @after_sort_key::bytea, @after_id::uuid) AS entry
-JOIN roster_entries ON roster_entries.id = entry.record_id
-ORDER BY entry.sort_key, entry.record_id
+SELECT * FROM roster_entries
+WHERE email > @after_email
+  AND search_text LIKE build_search_pattern(@query_text::text)
+ORDER BY email
 LIMIT @row_limit::integer;
 
 -- name: GetRosterTotals :one
