@@ -85,6 +85,10 @@ test('dragging a photo to the first position makes it the cover', async ({ openA
   const page = await openApp(host, `/listing-editor?listingId=${id}`);
   const secondPhoto = page.getByRole('button', { name: 'Photo 2 of 2' });
 
+  // The grid ignores presses until it has positioned its tiles, about 100 ms after they appear.
+  await expect(
+    page.locator('[style*="position: absolute"][style*="z-index"]', { has: secondPhoto }),
+  ).toBeVisible();
   await secondPhoto.hover();
   const restingBox = await secondPhoto.boundingBox();
   const coverBox = await page.getByRole('button', { name: 'Photo 1 of 2' }).boundingBox();
