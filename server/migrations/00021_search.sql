@@ -8,7 +8,7 @@ CREATE TYPE search_scope AS ENUM ('directory', 'managed_members');
 
 -- An inverted index of the two lists of members. A term's members are stored in the list's
 -- order, so a page stops at its last row however common the term is; a GIN index must sort every match.
--- A member's terms are the empty string, its tags, and prefixes of its words.
+-- A member's terms are the empty string, their tags, and prefixes of their words.
 CREATE TABLE search_terms (
     scope search_scope NOT NULL,
     term text COLLATE "C" NOT NULL,

@@ -20,15 +20,15 @@ LANGUAGE sql IMMUTABLE AS $$
         member.show_location, member.show_organization
 $$;
 
--- Each function adds what the NEW row counts for and subtracts what the OLD row did. A missing row is NULL.
+-- Each function adds the NEW row's contribution and subtracts the OLD row's. A missing row is NULL.
 -- +goose StatementBegin
 CREATE FUNCTION adjust_active_listing_count() RETURNS trigger
 LANGUAGE plpgsql AS $$
 DECLARE
-    change integer := is_active_listing(NEW)::integer - is_active_listing(OLD)::integer;
+    delta integer := is_active_listing(NEW)::integer - is_active_listing(OLD)::integer;
 BEGIN
-    UPDATE members SET active_listing_count = active_listing_count + change
-    WHERE id = coalesce(NEW.host_id, OLD.host_id) AND change <> 0;
+    UPDATE members SET active_listing_count = active_listing_count + delta
+    WHERE id = coalesce(NEW.host_id, OLD.host_id) AND delta <> 0;
     RETURN NULL;
 END
 $$;
@@ -36,9 +36,9 @@ $$;
 CREATE FUNCTION adjust_stays_hosted() RETURNS trigger
 LANGUAGE plpgsql AS $$
 DECLARE
-    change integer := (NEW.status = 'completed')::integer - coalesce(OLD.status = 'completed', false)::integer;
+    delta integer := (NEW.status = 'completed')::integer - coalesce(OLD.status = 'completed', false)::integer;
 BEGIN
-    UPDATE members SET stays_hosted = stays_hosted + change WHERE id = NEW.host_id AND change <> 0;
+    UPDATE members SET stays_hosted = stays_hosted + delta WHERE id = NEW.host_id AND delta <> 0;
     RETURN NULL;
 END
 $$;
@@ -46,10 +46,10 @@ $$;
 CREATE FUNCTION adjust_member_rating() RETURNS trigger
 LANGUAGE plpgsql AS $$
 DECLARE
-    change integer := (NEW.removed_at IS NULL)::integer - (TG_OP = 'UPDATE' AND OLD.removed_at IS NULL)::integer;
+    delta integer := (NEW.removed_at IS NULL)::integer - (TG_OP = 'UPDATE' AND OLD.removed_at IS NULL)::integer;
 BEGIN
-    UPDATE members SET rating_sum = rating_sum + change * NEW.rating, review_count = review_count + change
-    WHERE id = NEW.subject_id AND change <> 0;
+    UPDATE members SET rating_sum = rating_sum + delta * NEW.rating, review_count = review_count + delta
+    WHERE id = NEW.subject_id AND delta <> 0;
     RETURN NULL;
 END
 $$;

@@ -103,7 +103,16 @@ func TestRosterSearchIgnoresCaseAccentsAndWildcards(t *testing.T) {
 	}
 }
 
-func TestRosterTotalsFollowClaimsAndRemovals(t *testing.T) {
+func TestRosterTotalsCountClaimedEntries(t *testing.T) {
+	t.Parallel()
+	_, admin := startWithAdmin(t)
+
+	admin.ImportRoster("email", admin.Email, "tom@example.org")
+
+	assert.Equal(t, &api.RosterTotals{EntryCount: 2, ClaimedCount: 1}, servertest.Decode[api.RosterPage](admin.Get("/admin/roster")).Totals)
+}
+
+func TestRosterTotalsExcludeADeletedMembersEntry(t *testing.T) {
 	t.Parallel()
 	app, admin := startWithAdmin(t)
 	member := app.CreateMember("Sara Haddad")

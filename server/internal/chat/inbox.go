@@ -27,6 +27,7 @@ func (h *Handler) ListThreads(ctx context.Context, request api.ListThreadsReques
 		return buildThreadSummary(viewerID, row), pagination.TimeKey{Time: *row.LastActivityAt, ID: row.ThreadID}
 	})
 	response := api.ListThreads200JSONResponse{Items: items, NextCursor: nextCursor}
+	// Each row carries the total, so only an empty page needs a second query.
 	if len(rows) > 0 {
 		response.UnreadCount = rows[0].TotalUnreadCount
 	} else {

@@ -69,3 +69,19 @@ func TestInboxPageCountsTheUnreadMessagesOfEveryThread(t *testing.T) {
 
 	assert.Equal(t, 3, servertest.Decode[api.ThreadPage](sara.Get("/threads?limit=1")).UnreadCount)
 }
+
+func TestEmptyInboxPageCountsUnreadMessages(t *testing.T) {
+	t.Parallel()
+	app, sara, ines := startWithTwoMembers(t)
+	ines.SendMessage(sara, "First")
+	app.SetTime("2027-03-02T09:00:00Z")
+	app.CreateMember("Tom Visser").SendMessage(sara, "Second")
+	cursor := *servertest.Decode[api.ThreadPage](sara.Get("/threads?limit=1")).NextCursor
+	app.SetTime("2027-03-03T09:00:00Z")
+
+	ines.SendMessage(sara, "Third")
+
+	secondPage := servertest.Decode[api.ThreadPage](sara.Get("/threads?limit=1&cursor=" + cursor))
+	require.Empty(t, secondPage.Items)
+	assert.Equal(t, 3, secondPage.UnreadCount)
+}

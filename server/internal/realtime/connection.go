@@ -25,7 +25,7 @@ var (
 	closeNotGranted      = websocket.CloseError{Code: 4403, Reason: "access not granted"}
 	closeBadFirstFrame   = websocket.CloseError{Code: websocket.StatusPolicyViolation, Reason: "first frame must be authenticate"}
 	closeUnavailable     = websocket.CloseError{Code: websocket.StatusTryAgainLater, Reason: "service temporarily unavailable"}
-	closeReplaced        = websocket.CloseError{Code: websocket.StatusTryAgainLater, Reason: "member has too many sockets"}
+	closeTooManySockets  = websocket.CloseError{Code: websocket.StatusTryAgainLater, Reason: "member has too many sockets"}
 	closeTooSlow         = websocket.CloseError{Code: websocket.StatusTryAgainLater, Reason: "client reads too slowly"}
 )
 

@@ -40,7 +40,7 @@ func (r *registry) close() {
 }
 
 // addConnection reports whether the connection was added. If so, removeConnection must follow.
-// Beyond maxConnectionsPerMember it closes the member's oldest, which is the likeliest to be abandoned.
+// Beyond maxConnectionsPerMember it closes the member's oldest, which is the likeliest to be half-open.
 func (r *registry) addConnection(c *connection) bool {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
@@ -49,7 +49,7 @@ func (r *registry) addConnection(c *connection) bool {
 	}
 	r.connections[c.viewer.ID] = append(r.connections[c.viewer.ID], c)
 	for _, oldest := range lo.DropRight(r.connections[c.viewer.ID], maxConnectionsPerMember) {
-		oldest.close(closeReplaced)
+		oldest.close(closeTooManySockets)
 	}
 	r.active.Add(1)
 	return true

@@ -64,7 +64,7 @@ export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
         request.actions.includes('review') ? (
           <ReviewForm request={request} />
         ) : (
-          <Screen header={header}>
+          <Screen header={request.ownReview ? <Header back="close" title="Your review" /> : header}>
             <ScrollContent>
               <ReviewUnavailable request={request} />
             </ScrollContent>

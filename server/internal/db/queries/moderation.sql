@@ -5,7 +5,7 @@ SELECT pg_advisory_xact_lock(hashtext('admin_actions'));
 SELECT EXISTS (SELECT FROM members WHERE status = 'approved' AND id <> @member_id);
 
 -- name: SearchManagedMembers :many
--- Text before an @ must be the whole local part, so that an address does not also find its namesakes.
+-- Text before an @ must be the whole local part, so that yuki@ does not also match yuki.sato@.
 SELECT entry.sort_key, members.id, members.name, members.email, members.photo_key, members.status, members.role,
     members.created_at, suspensions.reason AS suspension_reason,
     (members.id IN (SELECT * FROM blocked_member_ids(@viewer_id::uuid)))::boolean AS is_blocked
